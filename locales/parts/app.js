@@ -1,0 +1,2 @@
+// Strings by language.
+export default { en: {}, 'zh-Hant': {}, 'zh-Hans': {}, ja: {}, ko: {} };
