@@ -1,0 +1,78 @@
+// Builds the server, without listening, from the parts that it is given.
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import Fastify from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { LIMITS } from '../domain/fields.js';
+import { MINUTE } from '../domain/time.js';
+import api from './api.js';
+import { LiveHub } from './attendance/live-hub.js';
+import { storedSecret } from './database/secrets.js';
+import { replyWithError } from './error-replies.js';
+import { Refusal } from './errors.js';
+import { defaultPublicUrl } from './public-url.js';
+
+const BODY_LIMIT = 1024 * 1024;
+const LONGEST_ESCAPED_CHARACTER = '%E3%81%82'.length;
+
+// Any origin may call: the API goes by bearer tokens, which a browser never adds by itself.
+const CORS = {
+  methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  exposedHeaders: 'X-Server-Time, Retry-After',
+  maxAge: 7200,
+};
+
+const replyNotFound = (request, reply) => replyWithError(new Refusal('not_found'), request, reply);
+
+// Many clients name JSON as the type of a DELETE that has no body.
+function acceptEmptyJson(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null, undefined),
+  );
+}
+
+// `output` has the console's `log` and `error`. The caller closes the database after the app.
+export async function buildApp({ settings, clock, database, mailer, output }) {
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: MINUTE,
+    trustProxy: settings.trustProxy,
+    return503OnClosing: false,
+    routerOptions: { maxParamLength: LIMITS.email * LONGEST_ESCAPED_CHARACTER },
+    frameworkErrors: (_error, request, reply) => replyNotFound(request, reply),
+  });
+  const live = new LiveHub();
+  let { publicUrl } = settings;
+
+  const shared = {
+    settings,
+    clock,
+    mailer,
+    output,
+    live,
+    routeTable: [],
+    cookieSecret: await storedSecret(database, 'cookie'),
+    // With PORT=0 the port is known only after listening.
+    publicUrl: () => (publicUrl ??= defaultPublicUrl(settings.host, app.server.address().port)),
+    db: database.db,
+    read: database.read,
+    // A write under a group's id wakes that group's live lists.
+    async write(lock, work) {
+      const result = await database.write(lock, work);
+      live.changed(lock);
+      return result;
+    },
+  };
+  for (const [name, value] of Object.entries(shared)) app.decorate(name, value);
+
+  acceptEmptyJson(app);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(replyNotFound);
+  app.addHook('preClose', async () => live.close());
+  app.register(cors, CORS);
+  app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  app.register(api);
+  return app;
+}

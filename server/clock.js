@@ -1,0 +1,3 @@
+// The one place where the server reads the time.
+
+export const systemClock = { now: () => Date.now() };
