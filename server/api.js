@@ -1,9 +1,17 @@
 // Every feature's routes, behind the checks and headers that they share.
 import { guardRoutes } from './access/guard.js';
+import account from './account/routes.js';
+import admins from './admins/routes.js';
+import attendance from './attendance/routes.js';
+import checkIn from './check-in/routes.js';
+import groups from './groups/routes.js';
 import health from './health/routes.js';
+import members from './members/routes.js';
+import purchases from './purchases/routes.js';
+import sessions from './sessions/routes.js';
 import signIn from './sign-in/routes.js';
 
-const FEATURES = [health, signIn];
+const FEATURES = [health, signIn, account, groups, admins, members, sessions, attendance, checkIn, purchases];
 
 export default async function api(app) {
   guardRoutes(app);

@@ -10,7 +10,9 @@ import { LiveHub } from './attendance/live-hub.js';
 import { storedSecret } from './database/secrets.js';
 import { replyWithError } from './error-replies.js';
 import { Refusal } from './errors.js';
+import { Sweeper } from './groups/sweeper.js';
 import { defaultPublicUrl } from './public-url.js';
+import web from './web/routes.js';
 
 const BODY_LIMIT = 1024 * 1024;
 const LONGEST_ESCAPED_CHARACTER = '%E3%81%82'.length;
@@ -43,6 +45,7 @@ export async function buildApp({ settings, clock, database, mailer, output }) {
     frameworkErrors: (_error, request, reply) => replyNotFound(request, reply),
   });
   const live = new LiveHub();
+  const sweeper = new Sweeper(database, output);
   let { publicUrl } = settings;
 
   const shared = {
@@ -51,6 +54,7 @@ export async function buildApp({ settings, clock, database, mailer, output }) {
     mailer,
     output,
     live,
+    sweeper,
     routeTable: [],
     cookieSecret: await storedSecret(database, 'cookie'),
     // With PORT=0 the port is known only after listening.
@@ -70,9 +74,12 @@ export async function buildApp({ settings, clock, database, mailer, output }) {
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(replyNotFound);
+  app.addHook('onReady', async () => void sweeper.sweep());
   app.addHook('preClose', async () => live.close());
+  app.addHook('onClose', () => sweeper.close());
   app.register(cors, CORS);
   app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   app.register(api);
+  app.register(web);
   return app;
 }

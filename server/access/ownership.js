@@ -32,7 +32,8 @@ export function attendanceIdParts(id) {
 export const roleIn = (group, account) => (group.ownerId === account.id ? 'owner' : 'admin');
 
 // Someone else's group answers as an unknown one does.
-async function callersGroup(db, { account, server }, groupId) {
+export async function callersGroup(db, request, groupId = request.group.id) {
+  const { account, server } = request;
   const group = found(await findGroup(db, groupId, server.clock.now()));
   group.role = roleIn(group, account);
   if (group.role === 'admin') found((await selectAdmin(db, { groupId, accountId: account.id }))[0]);
@@ -51,7 +52,7 @@ export function ownershipCheck(url) {
 
 // Runs `work(tx, group)` under the group's lock, with the group as it stands there.
 export const writeInGroup = (request, work) =>
-  request.server.write(request.group.id, async (tx) => work(tx, await callersGroup(tx, request, request.group.id)));
+  request.server.write(request.group.id, async (tx) => work(tx, await callersGroup(tx, request)));
 
 export function requirePlan(allowed) {
   if (!allowed) throw new Refusal('plan_required');

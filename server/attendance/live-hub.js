@@ -9,17 +9,24 @@ export class LiveHub {
     this.#changes.emit(groupId);
   }
 
-  // Resolves at the group's next change in this process, or when the time is up.
-  nextChange(groupId, withinMs) {
-    return new Promise((resolve) => {
-      const wake = () => {
-        clearTimeout(timer);
-        this.#changes.off(groupId, wake);
-        resolve();
-      };
-      const timer = setTimeout(wake, withinMs);
-      this.#changes.on(groupId, wake);
-    });
+  // `nextChange` resolves when the time is up or the group changes, and at once if it changed since the last call.
+  watch(groupId) {
+    let missed = false;
+    let wake = null;
+    const onChange = () => (wake ? wake() : (missed = true));
+    this.#changes.on(groupId, onChange);
+    return {
+      stop: () => this.#changes.off(groupId, onChange),
+      nextChange: (withinMs) =>
+        new Promise((resolve) => {
+          const timer = setTimeout(onChange, missed ? 0 : withinMs);
+          wake = () => {
+            [missed, wake] = [false, null];
+            clearTimeout(timer);
+            resolve();
+          };
+        }),
+    };
   }
 
   close() {

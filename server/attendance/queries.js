@@ -1,5 +1,6 @@
 // Attendance records. Every write here also keeps the session's presentCount and revision true.
 import { applyMark } from '../../domain/attendance.js';
+import { mergedRecord } from '../../domain/merge.js';
 import { columnsFrom, compiled } from '../database/compiled.js';
 
 const MARK_COLUMNS = ['removed', 'method', 'checkedInAt', 'changedAt', 'editedBy', 'attemptId'];
@@ -26,6 +27,18 @@ const countChange = compiled((db, $) =>
     .where('id', '=', $.sessionId),
 );
 
+const selectAttendees = compiled((db, $) =>
+  db
+    .selectFrom('attendance')
+    .innerJoin('members', 'members.id', 'attendance.memberId')
+    .select(['sessionId', 'memberId', 'removed', 'method', 'checkedInAt', 'changedAt', 'editedBy'])
+    .select(['name', 'label', 'isNewVisitor'])
+    .where('sessionId', '=', $.sessionId)
+    .where('removed', '=', 0)
+    .orderBy('checkedInAt', 'desc')
+    .orderBy('position', 'desc'),
+);
+
 const headcount = (record) => (record && !record.removed ? 1 : 0);
 
 export const findRecord = async (db, sessionId, memberId) => (await selectRecord(db, { sessionId, memberId }))[0];
@@ -39,4 +52,20 @@ export async function saveMark(tx, stored, mark) {
   await upsertRecord(tx, record);
   await countChange(tx, { sessionId, gained: headcount(record) - headcount(stored) });
   return record;
+}
+
+// Newest first.
+export const attendeesOf = (db, sessionId) => selectAttendees(db, { sessionId });
+
+export async function moveRecords(tx, duplicateId, memberId) {
+  const moving = await tx.deleteFrom('attendance').where('memberId', '=', duplicateId).returningAll().execute();
+  for (const moved of moving) {
+    const own = await findRecord(tx, moved.sessionId, memberId);
+    const record = { ...mergedRecord(own, moved), memberId };
+    await upsertRecord(tx, record);
+    await countChange(tx, {
+      sessionId: moved.sessionId,
+      gained: headcount(record) - headcount(own) - headcount(moved),
+    });
+  }
 }

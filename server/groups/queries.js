@@ -1,8 +1,9 @@
 // Groups, each read with what its owner's plan allows.
 import { allowsGroupCount, currentPlan } from '../../domain/plans.js';
 import { compiled } from '../database/compiled.js';
+import { updateRow } from '../database/rows.js';
 
-// Adds what `withPlan` needs to any query that has the groups table in it.
+// Adds what `withPlan` needs to any query that has the groups table in it, and leaves out deleted groups.
 export const selectingPlan = (query) =>
   query
     .innerJoin('accounts as owner', 'owner.id', 'groups.ownerId')
@@ -42,5 +43,17 @@ export async function findGroup(db, id, now) {
 export const groupsOf = async (db, accountId, now) =>
   (await selectGroupsOf(db, { accountId })).map((row) => withPlan(row, now));
 
-export const ownedGroups = (db, ownerId) =>
-  db.selectFrom('groups').select(['id', 'position']).where('ownerId', '=', ownerId).orderBy('position').execute();
+export async function insertGroup(tx, group) {
+  const { last } = await tx
+    .selectFrom('groups')
+    .select(tx.fn.max('position').as('last'))
+    .where('ownerId', '=', group.ownerId)
+    .executeTakeFirst();
+  const position = (last ?? 0) + 1;
+  await tx
+    .insertInto('groups')
+    .values({ ...group, position })
+    .execute();
+}
+
+export const updateGroup = (tx, group, changes) => updateRow(tx, 'groups', group, changes);

@@ -11,8 +11,7 @@ const TIMEOUTS = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout
 const consoleMailer = (output) => ({
   delivery: 'console',
   sendSignInCode: async ({ to, code }) => output.log(`Sign-in code for ${to}: ${code}`),
-  // The invitation works without a message: signing in with that address accepts it.
-  sendInvitation: async () => {},
+  sendInvitation: async () => false,
 });
 
 // Plain text only, so that whatever people typed stays text.
@@ -22,7 +21,7 @@ export function transportMailer(transport, from, output) {
 
   async function send(message, { to, language, ...values }) {
     const t = i18n.getFixedT(language ?? 'en');
-    const words = (part) => t(`mail.${message}.${part}`, { replace: { ...values, app: t('appName') } });
+    const words = (part) => t(`mail.${message}.${part}`, { replace: { ...values, to, app: t('appName') } });
     try {
       await transport.sendMail({ from, to: { address: to }, subject: words('subject'), text: words('body') });
     } catch (error) {
@@ -36,7 +35,12 @@ export function transportMailer(transport, from, output) {
   return {
     delivery: 'email',
     sendSignInCode: (details) => send('signIn', { ...details, minutes: CODE_LIFE_MIN }),
-    sendInvitation: (details) => send('invitation', details),
+    // Whether it went. An invitation works without its message: signing in with that address accepts it.
+    sendInvitation: (details) =>
+      send('invitation', details).then(
+        () => true,
+        () => false,
+      ),
   };
 }
 

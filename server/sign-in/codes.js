@@ -1,8 +1,8 @@
 // Sign-in codes: eight digits, good once, for ten minutes.
 import { randomInt } from 'node:crypto';
 import { MINUTE } from '../../domain/time.js';
+import { countTowardLimit, refuseAtLimit } from '../access/hourly-limits.js';
 import { digest } from '../access/tokens.js';
-import { countTowardLimit, refuseAtLimit } from './limits.js';
 
 const DIGITS = 8;
 export const CODE_LIFE_MIN = 10;

@@ -36,14 +36,14 @@ const signIn = (schema) => [
     .addColumn('expiresAt', 'bigint', required)
     .addPrimaryKeyConstraint('signInCodesKey', ['email', 'ip']),
   schema
-    .createTable('signInEvents')
-    .addColumn(...choice('kind', ['code', 'wrong']))
+    .createTable('countedActs')
+    .addColumn(...choice('kind', ['code', 'wrong', 'invitation']))
     .addColumn('email', 'text', required)
     .addColumn('ip', 'text', required)
     .addColumn('at', 'bigint', required),
-  schema.createIndex('signInEventsByEmail').on('signInEvents').columns(['email', 'at']),
-  schema.createIndex('signInEventsByIp').on('signInEvents').columns(['ip', 'at']),
-  schema.createIndex('signInEventsByTime').on('signInEvents').column('at'),
+  schema.createIndex('countedActsByEmail').on('countedActs').columns(['email', 'at']),
+  schema.createIndex('countedActsByIp').on('countedActs').columns(['ip', 'at']),
+  schema.createIndex('countedActsByTime').on('countedActs').column('at'),
   schema
     .createTable('purchases')
     .addColumn('platform', 'text', required)
@@ -57,11 +57,12 @@ const signIn = (schema) => [
 ];
 
 // A `position` is the order of adding, which createdAt cannot give within one millisecond.
+// A group with no owner is deleted: nothing can reach it, and its rows are being cleared away.
 const groups = (schema) => [
   schema
     .createTable('groups')
     .addColumn('id', 'text', key)
-    .addColumn('ownerId', 'text', partOf('accounts'))
+    .addColumn('ownerId', 'text', (column) => column.references('accounts.id').onDelete('set null'))
     .addColumn('position', 'integer', required)
     .addColumn('name', 'text', required)
     .addColumn('meetingDay', 'smallint', (column) => column.check(sql`"meetingDay" between 0 and 6`))

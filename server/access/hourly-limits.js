@@ -1,4 +1,4 @@
-// How many codes and wrong tries an hour allows. Kept in the database, so every process counts the same ones.
+// How many sign-in codes, wrong tries and invitations an hour allows, counted in the database for all processes.
 import { HOUR } from '../../domain/time.js';
 import { Refusal } from '../errors.js';
 
@@ -12,6 +12,7 @@ const LIMITS = {
     { per: ['email', 'ip'], most: 10 },
     { per: ['email'], most: 100 },
   ],
+  invitation: [{ per: ['email'], most: 60 }],
 };
 
 // `caller` is { email, ip }.
@@ -19,7 +20,7 @@ export async function refuseAtLimit(tx, kind, caller, now) {
   let freeAt = now;
   for (const { per, most } of LIMITS[kind]) {
     const oldestCounted = await tx
-      .selectFrom('signInEvents')
+      .selectFrom('countedActs')
       .select('at')
       .where('kind', '=', kind)
       .where((eb) => eb.and(per.map((column) => eb(column, '=', caller[column]))))
@@ -34,11 +35,11 @@ export async function refuseAtLimit(tx, kind, caller, now) {
 
 export async function countTowardLimit(tx, kind, caller, now) {
   await tx
-    .deleteFrom('signInEvents')
+    .deleteFrom('countedActs')
     .where('at', '<=', now - HOUR)
     .execute();
   await tx
-    .insertInto('signInEvents')
+    .insertInto('countedActs')
     .values({ kind, ...caller, at: now })
     .execute();
 }
