@@ -8,10 +8,11 @@ import groups from './groups/routes.js';
 import health from './health/routes.js';
 import members from './members/routes.js';
 import purchases from './purchases/routes.js';
+import reports from './reports/routes.js';
 import sessions from './sessions/routes.js';
 import signIn from './sign-in/routes.js';
 
-const FEATURES = [health, signIn, account, groups, admins, members, sessions, attendance, checkIn, purchases];
+const FEATURES = [health, signIn, account, groups, admins, members, sessions, attendance, checkIn, purchases, reports];
 
 export default async function api(app) {
   guardRoutes(app);

@@ -1,0 +1,88 @@
+// Reads a group's history as of one moment, without keeping anyone at another group's door waiting.
+//
+// Who was present at a session is kept in memory under the session's revision, which the database moves at every
+// change. An edit thus costs one session's reading, and an edit made through another server process is never missed.
+import { setImmediate } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
+import { selectAttendeeIds, selectMembers, selectSessions } from './queries.js';
+
+const KEPT_BYTES = 32 * 1024 * 1024;
+const ENTRY_BYTES = 400;
+
+// Work is reckoned in attendance records. A slice takes a few milliseconds.
+const SLICE = 10_000;
+const QUERY_COST = 50;
+const costOf = (session) => QUERY_COST + session.presentCount;
+
+const seatsById = (members) => new Map(members.map(({ id, seat }) => [id, seat]));
+
+export class Histories {
+  #app;
+  #kept = new LRUCache({ maxSize: KEPT_BYTES, sizeCalculation: ({ seats }) => ENTRY_BYTES + seats.byteLength });
+  #lastTurn = Promise.resolve();
+
+  constructor(app) {
+    this.#app = app;
+  }
+
+  // Gives { members, sessions }, with the sessions that `choose` keeps.
+  async read(groupId, choose) {
+    await this.#takeTurn();
+    let history = await this.#snapshot(groupId, choose, SLICE);
+    if (!history.sessions.every(({ seats }) => seats)) {
+      await this.#readAhead(history);
+      history = await this.#snapshot(groupId, choose, Infinity);
+    }
+    await this.#takeTurn();
+    return history;
+  }
+
+  // However many reports are being read, one step of one of them runs in a turn of the event loop.
+  #takeTurn() {
+    return (this.#lastTurn = this.#lastTurn.then(() => setImmediate()));
+  }
+
+  // Sessions that are not in memory are read too, unless that would cost more than `budget`.
+  #snapshot(groupId, choose, budget) {
+    return this.#app.read(async (db) => {
+      const members = await selectMembers(db, { groupId });
+      const sessions = choose(await selectSessions(db, { groupId }));
+      for (const session of sessions) session.seats = this.#keptSeats(session);
+      const unread = sessions.filter(({ seats }) => !seats);
+      if (unread.reduce((cost, session) => cost + costOf(session), 0) <= budget) {
+        const seatOf = seatsById(members);
+        for (const session of unread) session.seats = await this.#readSeats(db, session, seatOf);
+      }
+      return { members, sessions };
+    });
+  }
+
+  async #readAhead({ members, sessions }) {
+    const seatOf = seatsById(members);
+    let budget = 0;
+    for (const session of sessions) {
+      if (budget <= 0) {
+        await this.#takeTurn();
+        budget = SLICE;
+      }
+      if (this.#keptSeats(session)) continue;
+      await this.#readSeats(this.#app.db, session, seatOf);
+      budget -= costOf(session);
+    }
+    await this.#takeTurn();
+  }
+
+  // By token, because a deleted session's id can be used again, with its revisions starting over.
+  #keptSeats({ checkInToken, revision }) {
+    const kept = this.#kept.get(checkInToken);
+    return kept?.revision === revision ? kept.seats : undefined;
+  }
+
+  async #readSeats(db, { checkInToken, revision }, seatOf) {
+    const [row] = await selectAttendeeIds(db, { checkInToken, revision });
+    if (!row) return undefined;
+    const seats = new Uint32Array((row.ids?.split(',') ?? []).map((id) => seatOf.get(id)));
+    this.#kept.set(checkInToken, { revision, seats });
+    return seats;
+  }
+}
