@@ -12,25 +12,21 @@ export async function openPostgres(connectionString) {
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
 
+  const read = (work) => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work);
+  const write = (locks, work) =>
+    db.transaction().execute(async (tx) => {
+      for (const lock of [locks].flat().sort()) {
+        await sql`select pg_advisory_xact_lock(hashtextextended(${lock}, 0))`.execute(tx);
+      }
+      return work(tx);
+    });
+
   try {
     await refuseNewerSchema(db);
-    const { rows } = await sql`select current_schema() as name`.execute(db);
-    await migrate(db, rows[0].name);
+    await write('migrations', migrate);
   } catch (error) {
     await db.destroy();
     throw error;
   }
-
-  return {
-    db,
-    read: (work) => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
-    write: (locks, work) =>
-      db.transaction().execute(async (tx) => {
-        for (const lock of [locks].flat().sort()) {
-          await sql`select pg_advisory_xact_lock(hashtextextended(${lock}, 0))`.execute(tx);
-        }
-        return work(tx);
-      }),
-    close: () => db.destroy(),
-  };
+  return { db, read, write, close: () => db.destroy() };
 }
