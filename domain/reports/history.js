@@ -53,11 +53,14 @@ export function memberFigures(history, now, inPeriod = () => true) {
   });
 
   return ({ seat }) => {
-    let [eligible, missedInARow] = [0, 0];
+    const joinedAt = joined[seat];
+    let eligible = 0;
+    let missedInARow = 0;
     for (let position = 0; position < ends.length; position += 1) {
-      if (!isEligible(joined[seat], ends[position])) continue;
-      eligible += counts[position];
-      if (position > lastAttended[seat]) missedInARow += 1;
+      if (isEligible(joinedAt, ends[position])) eligible += counts[position];
+    }
+    for (let position = lastAttended[seat] + 1; position < ends.length; position += 1) {
+      if (isEligible(joinedAt, ends[position])) missedInARow += 1;
     }
     return { attended: attended[seat], eligible, rate: eligible ? attended[seat] / eligible : null, missedInARow };
   };

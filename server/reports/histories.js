@@ -37,9 +37,10 @@ export class Histories {
     return history;
   }
 
-  // However many reports are being read, one step of one of them runs in a turn of the event loop.
+  // However many reports are being read, their steps run one at a time, with a whole free turn of the event loop
+  // between them in which a check-in can arrive and commit.
   #takeTurn() {
-    return (this.#lastTurn = this.#lastTurn.then(() => setImmediate()));
+    return (this.#lastTurn = this.#lastTurn.then(setImmediate).then(setImmediate));
   }
 
   // Sessions that are not in memory are read too, unless that would cost more than `budget`.
