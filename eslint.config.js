@@ -64,4 +64,5 @@ export default [
   },
   { files: NODE_CODE, languageOptions: { globals: globals.node } },
   { files: ['tests/native/**'], languageOptions: { globals: globals.jest } },
+  { files: ['server/check-in/page/browser/**'], languageOptions: { globals: globals.browser } },
 ];

@@ -1,0 +1,15 @@
+// How long the app waits, in milliseconds.
+
+export const DELAYS = {
+  request: 12_000,
+  betweenPolls: 250,
+  afterFailedPoll: 3000,
+  reconnect: 2500,
+  beforeSpinner: 300,
+  beforeWillSync: 500,
+  cacheWrite: 200,
+  rosterCatchUp: 1500,
+  clockTick: 5000,
+  toast: 4000,
+  toastWithAction: 9000,
+};
