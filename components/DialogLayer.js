@@ -1,0 +1,6 @@
+// Lifts a dialog above its screen.
+import { Portal } from 'react-native-paper';
+
+export default function DialogLayer({ children }) {
+  return <Portal>{children}</Portal>;
+}

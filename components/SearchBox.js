@@ -1,0 +1,55 @@
+// The search box over a list.
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { GUTTER } from '../constants/layout';
+import { typeface } from '../constants/typefaces';
+import { ScriptContext, themedStyles, useColors } from '../hooks/useTheme';
+import Icon from './Icon';
+import IconButton from './IconButton';
+
+export default function SearchBox({ label, value, onChange, style, ...rest }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, style]}>
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={useColors().quiet}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.typed, typeface('regular', useContext(ScriptContext))]}
+        {...rest}
+      />
+      <View style={styles.lens}>
+        <Icon name="search-outline" size={20} tone="quiet" />
+      </View>
+      <View style={styles.clear}>
+        {value ? (
+          <IconButton icon="close-circle" tone="quiet" label={t('actions.clear')} onPress={() => onChange('')} />
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  box: { justifyContent: 'center', marginHorizontal: GUTTER, marginVertical: 6 },
+  typed: {
+    minHeight: 48,
+    paddingLeft: 42,
+    paddingRight: 42,
+    borderRadius: 12,
+    fontSize: 16,
+    color: colors.text,
+    backgroundColor: colors.track,
+  },
+  lens: { position: 'absolute', left: 13, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 2 },
+}));
