@@ -1,0 +1,2 @@
+export { default } from '../screens/navigation/Root';
+export { default as ErrorBoundary } from '../screens/CrashScreen';
