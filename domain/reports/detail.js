@@ -1,6 +1,6 @@
 // The Session Detail report: who attended each session of one month.
 import { sessionStatus } from '../sessions.js';
-import { monthIn, toIso } from '../time.js';
+import { toIso } from '../time.js';
 import { countedSessions, sessionMonth } from './history.js';
 import { memberOrder, memberRow } from './members.js';
 
@@ -13,10 +13,10 @@ export const monthsWithSessions = (sessions, timeZone) => [
 ];
 
 // The report opens on the latest of `months` that has begun, so that a summer break does not greet with a blank.
-export function openingMonth(months, now, timeZone) {
-  const thisMonth = monthIn(now, timeZone);
-  return months.filter((month) => month <= thisMonth).pop() ?? months[0] ?? thisMonth;
-}
+export const openingMonth = (months, thisMonth) =>
+  months.filter((month) => month <= thisMonth).pop() ?? months[0] ?? thisMonth;
+
+export const grandTotal = (columns) => columns.reduce((sum, { total }) => sum + total, 0);
 
 export function detailReport({ members, sessions }, { now, timeZone, language, month }) {
   const columns = sessionsOfMonth(sessions, month, timeZone);

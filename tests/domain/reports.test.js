@@ -72,7 +72,7 @@ test('last seen takes in a session that is still open, but not a tick made ahead
 });
 
 test('Session Detail opens on the latest month with a session that has begun', () => {
-  const opensOn = (...sessions) => openingMonth(monthsWithSessions(sessions, 'UTC'), view.now, 'UTC');
+  const opensOn = (...sessions) => openingMonth(monthsWithSessions(sessions, 'UTC'), '2027-03');
   const [january, may] = [session('2027-01-04T10:00', []), session('2027-05-03T10:00', [])];
   assert.equal(opensOn(may, january, session('2027-03-01T10:00', [], { cancelled: true })), '2027-01');
   assert.equal(opensOn(may), '2027-05');
