@@ -24,6 +24,9 @@ const CORS = {
   maxAge: 7200,
 };
 
+// On these answers gzip is as small as brotli, and browsers take it on plain http too.
+const COMPRESSION = { encodings: ['gzip'], globalDecompression: false };
+
 const replyNotFound = (request, reply) => replyWithError(new Refusal('not_found'), request, reply);
 
 // Many clients name JSON as the type of a DELETE that has no body.
@@ -78,7 +81,7 @@ export async function buildApp({ settings, clock, database, mailer, output }) {
   app.addHook('preClose', async () => live.close());
   app.addHook('onClose', () => sweeper.close());
   app.register(cors, CORS);
-  app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  app.register(compress, COMPRESSION);
   app.register(api);
   app.register(web);
   return app;

@@ -9,8 +9,24 @@ import { SharedCommits } from './shared-commits.js';
 
 export const IN_MEMORY = ':memory:';
 
+// Rows come out of the driver much faster as arrays, even counting the time to name their values here.
+function withQuickRows(statement) {
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    return row;
+  }
+  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+}
+
 function keepingStatements(sqlite) {
-  const statements = new LRUCache({ max: 500, memoMethod: (sql) => sqlite.prepare(sql) });
+  const statements = new LRUCache({ max: 500, memoMethod: (sql) => withQuickRows(sqlite.prepare(sql)) });
   return {
     prepare: (sql) => statements.memo(sql),
     get inTransaction() {

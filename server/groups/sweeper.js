@@ -1,23 +1,33 @@
 // Clears away the rows of deleted groups a slice at a time: years of records at once would hold up every check-in.
+import { setTimeout as sleep } from 'node:timers/promises';
 
-const RECORDS_IN_A_SLICE = 500;
+const ROWS_IN_A_SLICE = 100;
+const REST_MS = 5;
 
-// Whether the group is gone.
+// Whether any were there to delete.
+async function deleteSome(tx, table, key, where) {
+  const some = tx.selectFrom(table).select(key).where(where).limit(ROWS_IN_A_SLICE);
+  return (await tx.deleteFrom(table).where(where).where(key, 'in', some).executeTakeFirst()).numDeletedRows > 0;
+}
+
+// Whether more is left. Rows go before those that they refer to, so that no delete cascades.
 async function clearSlice(tx, groupId) {
-  const sessions = await tx
-    .selectFrom('sessions')
-    .select(['id', 'presentCount'])
-    .where('groupId', '=', groupId)
-    .limit(RECORDS_IN_A_SLICE)
-    .execute();
-  let cleared = 0;
-  for (const { id, presentCount } of sessions) {
-    await tx.deleteFrom('sessions').where('id', '=', id).execute();
-    cleared += presentCount + 1;
-    if (cleared >= RECORDS_IN_A_SLICE) return false;
+  // Another process may have finished, and the id may be in use again.
+  const group = await tx.selectFrom('groups').select('ownerId').where('id', '=', groupId).executeTakeFirst();
+  if (group?.ownerId !== null) return false;
+  const inGroup = (eb) => eb('groupId', '=', groupId);
+  const session = await tx.selectFrom('sessions').select('id').where(inGroup).limit(1).executeTakeFirst();
+  if (session) {
+    return (
+      (await deleteSome(tx, 'attendance', 'memberId', (eb) => eb('sessionId', '=', session.id))) ||
+      deleteSome(tx, 'sessions', 'id', (eb) => eb('id', '=', session.id))
+    );
   }
-  await tx.deleteFrom('groups').where('id', '=', groupId).execute();
-  return true;
+  return (
+    (await deleteSome(tx, 'members', 'id', (eb) => inGroup(eb).and('mergedInto', 'is not', null))) ||
+    (await deleteSome(tx, 'members', 'id', inGroup)) ||
+    deleteSome(tx, 'groups', 'id', (eb) => eb('id', '=', groupId))
+  );
 }
 
 export class Sweeper {
@@ -47,8 +57,7 @@ export class Sweeper {
   async #clearAll() {
     const { db, write } = this.#database;
     for (const { id } of await db.selectFrom('groups').select('id').where('ownerId', 'is', null).execute()) {
-      let gone = false;
-      while (!gone && !this.#closing) gone = await write(id, (tx) => clearSlice(tx, id));
+      while (!this.#closing && (await write(id, (tx) => clearSlice(tx, id)))) await sleep(REST_MS);
     }
   }
 }

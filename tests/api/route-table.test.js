@@ -1,6 +1,7 @@
 // Walks every route, so that none can go without the token and ownership checks.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import Fastify from 'fastify';
 import { guardRoutes } from '../../server/access/guard.js';
@@ -69,4 +70,10 @@ test('a route with no schema, or with an id that no check covers, cannot be adde
   guardRoutes(app);
   assert.throws(() => app.get('/notes', () => []), /has no schema/);
   assert.throws(() => app.get('/notes/:id', { schema: {} }, () => []), /No ownership check/);
+});
+
+test('every route is in the manual', async (t) => {
+  const { server } = await scene(t);
+  const manual = readFileSync(new URL('../../docs/api.md', import.meta.url), 'utf8');
+  for (const name of routesOf(server).map(nameOf)) assert.ok(manual.includes(`\`${name}\``), `${name} is missing`);
 });
