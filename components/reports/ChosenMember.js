@@ -9,7 +9,12 @@ import Touch from '../Touch';
 export default function ChosenMember({ member, onPress }) {
   const { t } = useTranslation();
   return (
-    <Touch label={`${member.name}, ${t('reports.personal.pick')}`} onPress={onPress} style={useStyles().box}>
+    <Touch
+      aria-expanded={false}
+      accessibilityHint={t('reports.personal.pick')}
+      onPress={onPress}
+      style={useStyles().box}
+    >
       <Icon name="person-outline" size={20} />
       <MemberName member={member} size={17} weight="semibold" />
       <Icon name="chevron-down" size={20} tone="quiet" />

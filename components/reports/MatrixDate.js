@@ -8,15 +8,18 @@ import Touch from '../Touch';
 export default function MatrixDate({ session: { title, startsAt, status }, date, clockTime, formats, onPress }) {
   const { t } = useTranslation();
   const closed = status === 'closed';
-  const label = [formats.day(startsAt), formats.time(startsAt), title, t(`session.status.${status}`)].join(', ');
+  const caption = closed ? formats.weekday(startsAt) : t(`reports.detail.${status}`);
+  const day = Number(date.slice(-2));
+  // What is seen comes first, for someone who taps by voice.
+  const label = `${[caption, day, clockTime].filter(Boolean).join(' ')}, ${title}, ${formats.day(startsAt)}`;
   return (
     <View role="columnheader" style={styles.column}>
       <Touch label={label} onPress={onPress} style={styles.date}>
         <Text size={12} weight={closed ? 'regular' : 'semibold'} tone={status === 'open' ? 'green' : 'quiet'} center>
-          {closed ? formats.weekday(startsAt) : t(`reports.detail.${status}`)}
+          {caption}
         </Text>
         <Text weight="semibold" tone={status === 'scheduled' ? 'quiet' : 'text'} center>
-          {Number(date.slice(-2))}
+          {day}
         </Text>
         {clockTime ? (
           <Text size={11} tone="quiet" center>

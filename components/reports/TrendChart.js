@@ -11,7 +11,7 @@ import { LABELS_HEIGHT, PLOT_HEIGHT, PLOT_TOP } from './plot';
 import RateLine from './RateLine';
 
 const BAR_SHARE = 0.64;
-const PALE = '73';
+const PALE = '85';
 
 export default function TrendChart({ months, chosen, onChoose }) {
   const colors = useColors();
@@ -41,7 +41,9 @@ export default function TrendChart({ months, chosen, onChoose }) {
               noOfSections={AXIS_SECTIONS}
               barWidth={slot - gap}
               spacing={gap}
-              initialSpacing={gap / 2}
+              // The library's own initial spacing comes out doubled in a browser.
+              initialSpacing={0}
+              barStyle={{ left: gap / 2 }}
               endSpacing={0}
               barBorderTopLeftRadius={3}
               barBorderTopRightRadius={3}

@@ -22,8 +22,9 @@ export default function TwoWayList({ width, visibleWidth, header, footer, ...lis
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, overflowX: 'auto', overscrollBehavior: 'none' },
-  left: { position: 'sticky', left: 0, zIndex: 1 },
-  right: { position: 'sticky', right: 0, zIndex: 1 },
+  // One point over the edge, or a sliver of what scrolls beneath shows on some screens.
+  left: { position: 'sticky', left: -1, zIndex: 1 },
+  right: { position: 'sticky', right: -1, zIndex: 1 },
   top: { position: 'sticky', top: 0, zIndex: 2 },
   bottom: { position: 'sticky', bottom: 0, zIndex: 2 },
 });

@@ -19,7 +19,7 @@ export default {
       nextMonth: 'Next month',
       rate: {
         tab: 'Rate',
-        how: 'Sessions attended ÷ closed sessions since joining.',
+        how: 'Out of closed sessions since joining.',
         period: 'Period',
         allTime: 'All time',
         months: '{{months}} months',
@@ -34,7 +34,7 @@ export default {
       },
       detail: {
         tab: 'Detail',
-        how: '✓ is present. Sessions that did not meet are left out.',
+        how: 'Totals count ticks. Tap a date to correct it.',
         pickMonth: 'Pick a month',
         emptyMonth: 'No sessions in this month',
         emptyMonthHint: 'Pick another month above.',
@@ -54,7 +54,7 @@ export default {
       },
       personal: {
         tab: 'Personal',
-        how: 'Every closed session since they joined.',
+        how: 'Closed sessions since joining.',
         pick: 'Pick a member',
         fraction_one: '{{attended}} of {{count}} session',
         fraction_other: '{{attended}} of {{count}} sessions',
@@ -104,7 +104,7 @@ export default {
       },
       detail: {
         tab: '明細',
-        how: '✓ 表示出席。未舉行的聚會不列入。',
+        how: '合計為勾選的次數。點日期即可修正。',
         pickMonth: '選擇月份',
         emptyMonth: '這個月沒有聚會',
         emptyMonthHint: '請在上方選擇其他月份。',
@@ -173,7 +173,7 @@ export default {
       },
       detail: {
         tab: '明细',
-        how: '✓ 表示出席。未举行的聚会不计入。',
+        how: '合计为勾选的次数。点日期即可修正。',
         pickMonth: '选择月份',
         emptyMonth: '这个月没有聚会',
         emptyMonthHint: '请在上方选择其他月份。',
@@ -227,7 +227,7 @@ export default {
       nextMonth: '次の月',
       rate: {
         tab: '出席率',
-        how: '出席回数 ÷ 参加後に終了したセッション数',
+        how: '出席 ÷ 加入後に終了した回数',
         period: '期間',
         allTime: '全期間',
         months: '{{months}}か月',
@@ -242,7 +242,7 @@ export default {
       },
       detail: {
         tab: '詳細',
-        how: '✓ は出席です。休会のセッションは含みません。',
+        how: '合計は出席の数です。日付から修正できます。',
         pickMonth: '月を選ぶ',
         emptyMonth: 'この月のセッションはありません',
         emptyMonthHint: '上で別の月を選んでください。',
@@ -262,7 +262,7 @@ export default {
       },
       personal: {
         tab: '個人',
-        how: '参加後に終了したすべてのセッション',
+        how: '加入後に終了したすべての回',
         pick: 'メンバーを選ぶ',
         fraction_other: '{{count}}回中{{attended}}回',
         lastSeen: '最終出席',
@@ -311,7 +311,7 @@ export default {
       },
       detail: {
         tab: '상세',
-        how: '✓는 출석입니다. 모이지 않은 날은 제외됩니다.',
+        how: '합계는 출석 수입니다. 날짜를 눌러 수정하세요.',
         pickMonth: '월 선택',
         emptyMonth: '이 달에는 모임이 없습니다',
         emptyMonthHint: '위에서 다른 달을 선택하세요.',
