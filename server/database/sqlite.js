@@ -64,6 +64,8 @@ export async function openSqlite(file) {
     sqlite.pragma('journal_mode = WAL');
     sqlite.pragma('synchronous = FULL');
     sqlite.pragma('foreign_keys = ON');
+    // A deleted account's details must not linger in the file's free pages.
+    sqlite.pragma('secure_delete = ON');
     // A savepoint's undo log needs no file.
     sqlite.pragma('temp_store = MEMORY');
     await commits.add(() => migrate(writer));

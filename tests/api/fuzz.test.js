@@ -73,9 +73,13 @@ test('damaged calls', async (t) => {
       const leader = await server.signIn(`leader${index}@example.org`);
       const example = (await routeExamples(leader))(route);
       let before = await storedRows(server);
-      for (const harm of fc.sample(damage, { seed: SEED + index, numRuns: ROUNDS })) {
+      for (const [round, harm] of fc.sample(damage, { seed: SEED + index, numRuns: ROUNDS }).entries()) {
         const call = damagedCall(route, example, leader.token, harm);
-        const { statusCode: status, body } = await server.app.inject(call);
+        // From many addresses, or a long run would only meet the limits.
+        const { statusCode: status, body } = await server.app.inject({
+          ...call,
+          remoteAddress: `127.2.0.${round % 256}`,
+        });
         const about = `${JSON.stringify(call).slice(0, 700)} answered ${status}`;
         assert.ok(status < 500 || body.includes('store_unavailable'), `${about}\n${server.errors.at(-1)}`);
         await server.app.sweeper.sweep();
