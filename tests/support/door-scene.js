@@ -34,11 +34,15 @@ export function doorOf(server, leader, session) {
     body: String(new URLSearchParams({ code: link.code, ...fields })),
   });
 
+  const scan = (fields, phone) => call({ method: 'POST', url: '/public/checkin', body: { ...link, ...fields } }, phone);
+
   return {
     ...link,
     session,
     path: pathname + search,
-    scan: (fields, phone) => call({ method: 'POST', url: '/public/checkin', body: { ...link, ...fields } }, phone),
+    scan,
+    // From the address that a test's browser has.
+    reachLimit: () => Promise.all([...'ABCDEFGHIJ'].map((name) => scan({ name }, { from: '127.0.0.1' }))),
     suggest: (fields, phone) => call({ url: '/public/suggestions', query: { ...link, ...fields } }, phone),
     open: (query = { code: link.code }, phone = {}) => call({ url: pathname, query }, phone),
     submit: (fields, phone) => call({ method: 'POST', url: pathname, ...form(fields) }, phone),

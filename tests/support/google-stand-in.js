@@ -67,5 +67,5 @@ export async function startGoogle() {
     GOOGLE_API_URL: standIn.url,
     GOOGLE_TOKEN_URL: `${standIn.url}/token`,
   };
-  return Object.assign(standIn, { accessTokens, sell, env });
+  return Object.assign(standIn, { sell, env });
 }

@@ -58,8 +58,9 @@ input[aria-invalid] {
 }
 li {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 10px;
+  gap: 4px 10px;
   min-height: 54px;
   padding: 8px 16px;
   font-size: 1.1rem;
@@ -77,8 +78,6 @@ li[aria-selected='true'] {
   box-shadow: inset 4px 0 var(--blue);
 }
 .tag {
-  flex: none;
-  max-width: 40%;
   padding: 2px 8px;
   border-radius: 6px;
   background: var(--track);
@@ -89,7 +88,12 @@ li[aria-selected='true'] {
 .tag:empty {
   display: none;
 }
+bdi {
+  max-width: calc(100% - 1.25em - 11px);
+}
 .person {
+  flex-wrap: wrap;
+  row-gap: 4px;
   justify-content: flex-start;
   min-height: 60px;
   margin-top: 10px;
