@@ -13,6 +13,8 @@ import MatrixDate from './MatrixDate';
 import MatrixLine from './MatrixLine';
 import TwoWayList from './TwoWayList';
 
+const TIGHT_NAMES = 110;
+
 const Quiet = (props) => <Text size={12} tone="quiet" {...props} />;
 const Strong = (props) => <Text size={14} weight="bold" {...props} />;
 
@@ -31,7 +33,7 @@ function MemberLine({ row, days, ...line }) {
     <>
       <MemberName
         member={{ ...row, isNewVisitor: row.isNewVisitor && !row.deleted }}
-        size={14}
+        size={line.widths.name < TIGHT_NAMES ? 13 : 14}
         tone={deleted ? 'quiet' : 'text'}
       />
       {deleted && <Quiet>{deleted}</Quiet>}

@@ -33,7 +33,9 @@ export default function PersonalFigures({ attended, eligible, rate, missedInARow
           </Text>
         </View>
         <View style={styles.facts}>
-          <Fact name={t('reports.attended')}>{t('reports.personal.fraction', { attended, count: eligible })}</Fact>
+          {eligible > 0 && (
+            <Fact name={t('reports.attended')}>{t('reports.personal.fraction', { attended, count: eligible })}</Fact>
+          )}
           <Fact name={t('reports.personal.lastSeen')}>
             {lastSeenAt ? formats.day(lastSeenAt) : t('reports.personal.never')}
           </Fact>

@@ -52,10 +52,12 @@ export default function DetailReport({ group, choice, onChoose }) {
 
   return (
     <View style={[styles.report, WIDE_COLUMN]}>
-      <View style={styles.tools}>
-        <MonthStepper month={month} among={offered} onChange={onChoose} onPressMonth={() => setPicking(true)} />
-        {filled && <CopyButton table={detailTable(report.data, timeZone)} />}
-      </View>
+      {!report.locked && (
+        <View style={styles.tools}>
+          <MonthStepper month={month} among={offered} onChange={onChoose} onPressMonth={() => setPicking(true)} />
+          {filled && <CopyButton table={detailTable(report.data, timeZone)} />}
+        </View>
+      )}
       {filled ? (
         <>
           {status}
