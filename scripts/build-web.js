@@ -46,6 +46,9 @@ async function precompress(file) {
 const stamp = hashSources();
 if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== stamp) {
   exportWeb();
+  // Loaded only now: Workbox is slow to load, and most starts build nothing.
+  const { addServiceWorker } = await import('./service-worker.js');
+  await addServiceWorker(output, join(root, 'app'));
   await Promise.all(
     filesUnder(output)
       .filter((file) => /\.(html|js|css|ttf)$/.test(file))
