@@ -9,6 +9,11 @@ class Placeholder {
 
 const placeholders = new Proxy({}, { get: (_, name) => sql.val(new Placeholder(name)) });
 
+const directRunners = new WeakMap();
+
+// Has `run(sql, parameters)` answer compiled queries on `db`: Kysely's path to SQLite costs as much as a small query.
+export const runDirectly = (db, run) => directRunners.set(db, run);
+
 // `build(db, $)` makes a Kysely query with `$.name` for each value. The result is `(db, values) => rows`.
 export function compiled(build) {
   const byDialect = new WeakMap();
@@ -17,7 +22,7 @@ export function compiled(build) {
     if (!byDialect.has(adapter)) byDialect.set(adapter, build(db, placeholders).compile());
     const query = byDialect.get(adapter);
     const parameters = query.parameters.map((value) => (value instanceof Placeholder ? values[value.name] : value));
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    return directRunners.get(db)?.(query.sql, parameters) ?? (await db.executeQuery({ ...query, parameters })).rows;
   };
 }
 

@@ -1,4 +1,7 @@
 // Lets the SQLite writes that arrive together share one commit, and so one wait for the disk.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const MOST_TURNS = 5;
 
 export class SharedCommits {
   #sqlite;
@@ -12,7 +15,7 @@ export class SharedCommits {
   // Settles as `work` did, but only once the commit is on disk.
   add(work) {
     return new Promise((resolve, reject) => {
-      if (this.#queue.push({ work, resolve, reject }) === 1) setImmediate(() => this.flush());
+      if (this.#queue.push({ work, resolve, reject }) === 1) this.#gather();
     });
   }
 
@@ -28,6 +31,16 @@ export class SharedCommits {
     const answers = await this.#open;
     this.#open = null;
     for (const answer of answers) answer();
+  }
+
+  // Waits for as long as each turn of the event loop brings more writes, so a lone write is not kept waiting.
+  async #gather() {
+    let gathered = 0;
+    for (let turn = 0; turn < MOST_TURNS && gathered < this.#queue.length; turn += 1) {
+      gathered = this.#queue.length;
+      await nextTurn();
+    }
+    await this.flush();
   }
 
   async #commit(writes) {

@@ -4,6 +4,7 @@ import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { runDirectly } from './compiled.js';
 import { migrate, refuseNewerSchema } from './migrate.js';
 import { SharedCommits } from './shared-commits.js';
 
@@ -58,11 +59,26 @@ export async function openSqlite(file) {
   const database = keepingStatements(sqlite);
   const commits = new SharedCommits(database);
   const writer = new Kysely({ dialect: new SqliteDialect({ database }) });
+  const db = new Kysely({ dialect: committedReads(database, commits) });
+
+  function run(sql, parameters) {
+    const statement = database.prepare(sql);
+    if (statement.reader) return statement.all(parameters);
+    statement.run(parameters);
+    return [];
+  }
+  runDirectly(writer, run);
+  runDirectly(db, async (sql, parameters) => {
+    while (commits.open) await commits.open;
+    return run(sql, parameters);
+  });
 
   try {
     await refuseNewerSchema(writer);
     sqlite.pragma('journal_mode = WAL');
     sqlite.pragma('synchronous = FULL');
+    // A rush rewrites the same pages, so fewer checkpoints copy much less.
+    sqlite.pragma('wal_autocheckpoint = 4000');
     sqlite.pragma('foreign_keys = ON');
     // A deleted account's details must not linger in the file's free pages.
     sqlite.pragma('secure_delete = ON');
@@ -74,7 +90,6 @@ export async function openSqlite(file) {
     throw error;
   }
 
-  const db = new Kysely({ dialect: committedReads(database, commits) });
   return {
     db,
     // A commit starts on a turn of the event loop of its own, so none falls between queries that follow each other.

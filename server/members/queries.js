@@ -1,8 +1,8 @@
 // Members. Every write here also moves the group's rosterRevision.
-import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../domain/fields.js';
 import { nameKey, searchTerms } from '../../domain/names.js';
 import { columnsFrom, compiled } from '../database/compiled.js';
+import { timeOrderedId } from '../database/ids.js';
 import { invalid } from '../errors.js';
 
 const BLANK = { label: null, birthday: null, phone: null, email: null, notes: null, deletedAt: null, mergedInto: null };
@@ -60,7 +60,7 @@ export async function insertMember(tx, details, now) {
   const member = {
     ...BLANK,
     ...details,
-    id: details.id ?? randomUUID(),
+    id: details.id ?? timeOrderedId(now),
     position,
     ...nameColumns(details.name),
     isNewVisitor: details.isNewVisitor ? 1 : 0,

@@ -102,10 +102,9 @@ const groups = (schema) => [
     .addColumn('birthday', 'text')
     .addColumn('phone', 'text')
     .addColumn('email', 'text')
-    .addColumn('notes', 'text')
-    .addUniqueConstraint('membersInOrder', ['groupId', 'position']),
+    .addColumn('notes', 'text'),
   schema.createIndex('membersByName').on('members').columns(['groupId', 'nameKey']),
-  schema.createIndex('membersByState').on('members').columns(['groupId', 'mergedInto', 'deletedAt', 'position']),
+  schema.createIndex('membersInOrder').on('members').columns(['groupId', 'position', 'mergedInto', 'deletedAt']),
   schema.createIndex('membersMerged').on('members').column('mergedInto').where('mergedInto', 'is not', null),
 ];
 
