@@ -5,7 +5,7 @@ import { themedStyles } from '../hooks/useTheme';
 import Text from './Text';
 import Touch from './Touch';
 
-export function Chip({ label, name, chosen, role = 'radio', onPress }) {
+export function Chip({ label, name, chosen, role = 'radio', fill, onPress }) {
   const styles = useStyles();
   return (
     <Touch
@@ -13,7 +13,7 @@ export function Chip({ label, name, chosen, role = 'radio', onPress }) {
       label={name}
       aria-checked={chosen}
       onPress={onPress}
-      style={[styles.chip, chosen && styles.chosen]}
+      style={[styles.chip, fill && styles.filling, chosen && styles.chosen]}
     >
       <Text size={14} weight={chosen ? 'semibold' : 'medium'} tone={chosen ? 'blue' : 'quiet'} center>
         {label}
@@ -22,7 +22,8 @@ export function Chip({ label, name, chosen, role = 'radio', onPress }) {
   );
 }
 
-export default function Chips({ label, options, value, onChange, style }) {
+// With `fill` they share the width, and so fit more to a line.
+export default function Chips({ label, options, value, fill, onChange, style }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.chips, style]}>
@@ -31,6 +32,7 @@ export default function Chips({ label, options, value, onChange, style }) {
           key={option.label}
           label={option.label}
           name={option.name}
+          fill={fill}
           chosen={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -50,5 +52,6 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.hairline,
   },
+  filling: { flexGrow: 1, paddingHorizontal: 5 },
   chosen: { borderColor: colors.blue, backgroundColor: colors.quietButton },
 }));

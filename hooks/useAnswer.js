@@ -5,6 +5,7 @@ import { useAccount } from '../stores/account';
 import { load, useCache } from '../stores/cache';
 import { applyEdit, targetsOf } from '../stores/edit-kinds';
 import { describeFailure } from '../stores/notices';
+import { paths } from '../stores/paths';
 import { useQueue } from '../stores/queue';
 
 // What the device knows, without fetching. `whenUnknown` stands in for an answer never heard.
@@ -33,13 +34,13 @@ export function useAnswer(path, { followEdits = false } = {}) {
   const canFetch = useCanFetch();
   const wakes = useAccount((state) => state.wakes);
   const revision = useCache((state) => followEdits && state.revision);
-  const [failed, setFailed] = useState(null);
+  const [outcome, setOutcome] = useState(null);
 
   const reload = useCallback(
     () =>
       load(path).then(
-        () => setFailed(null),
-        (error) => setFailed({ path, error }),
+        () => setOutcome({ path, fetched: true }),
+        (error) => setOutcome({ path, error: error.isRefusal ? error : undefined }),
       ),
     [path],
   );
@@ -48,13 +49,21 @@ export function useAnswer(path, { followEdits = false } = {}) {
     if (path && canFetch) reload();
   }, [path, canFetch, reload, wakes, revision]);
 
-  const offline = !useOnline();
-  const refused = failed?.path === path && failed.error.isRefusal;
+  const { fetched, error } = outcome?.path === path ? outcome : {};
   return {
     data: useKnown(path),
-    offline,
-    error: refused ? failed.error : undefined,
-    failure: refused ? describeFailure(failed.error) : undefined,
+    offline: !useOnline(),
+    fetched,
+    error,
+    failure: error && describeFailure(error),
     reload,
   };
+}
+
+// A group's members, fetched only when the device's copy is missing or plainly behind.
+export function useRoster(group) {
+  const path = paths.members(group.id);
+  const upToDate = useCache((state) => state.answers[path]?.length === group.memberCount);
+  useAnswer(upToDate ? null : path);
+  return useKnown(path);
 }

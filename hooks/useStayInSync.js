@@ -3,6 +3,9 @@ import { useEffect } from 'react';
 import { DELAYS } from '../constants/delays';
 import { watchDevice } from '../services/device';
 import { setOnline, useAccount } from '../stores/account';
+import { useCache } from '../stores/cache';
+import { forgetUnlistedGroups } from '../stores/groups';
+import { paths } from '../stores/paths';
 import { catchUp, refreshAccount } from '../stores/sync';
 
 const onWake = () => useAccount.setState(({ wakes }) => ({ wakes: wakes + 1 }));
@@ -27,7 +30,9 @@ export function useStayInSync() {
   const token = useAccount((state) => state.token);
   const online = useAccount((state) => state.online);
   const wakes = useAccount((state) => state.wakes);
+  const groups = useCache((state) => state.answers[paths.groups]);
 
+  useEffect(() => void (groups && forgetUnlistedGroups(groups)), [groups]);
   useEffect(() => watchDevice({ onWake, onNetworkLost: () => setOnline(false) }), []);
 
   useEffect(() => {

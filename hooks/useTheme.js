@@ -1,8 +1,8 @@
 // Light or dark, and styles made from its colours.
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { PALETTES } from '../constants/palette';
 import { usePreferences } from '../stores/preferences';
-import { createContext, useContext } from 'react';
 
 export const SchemeContext = createContext('light');
 

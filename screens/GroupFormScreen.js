@@ -55,7 +55,7 @@ export default function GroupFormScreen({ group }) {
       {locked && <PlanLimit limit={group ? 'group' : 'newGroup'} group={group} style={FLUSH} />}
       <TextField kind="name" autoFocus={!group && !locked} label={t('groups.name')} {...form.field('name')} />
       <Field label={t('groups.meetingDay')}>
-        <Chips label={t('groups.meetingDay')} options={days} {...form.field('meetingDay')} />
+        <Chips fill label={t('groups.meetingDay')} options={days} {...form.field('meetingDay')} />
       </Field>
       <WhenField mode="time" label={t('groups.defaultStart')} {...form.field('defaultStart')} />
       <TimeZoneField label={t('groups.timeZone')} {...form.field('timeZone')} />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../components/Button';
 import Pills from '../components/Pills';
 import { COLUMN } from '../constants/layout';
-import { useAnswer, useKnown } from '../hooks/useAnswer';
+import { useAnswer, useRoster } from '../hooks/useAnswer';
 import { useFormats } from '../hooks/useFormats';
 import { paths } from '../stores/paths';
 import { routes } from '../utils/routes';
@@ -57,7 +57,7 @@ export default withGroup(function GroupHomeScreen({ group }) {
   const asked = useLocalSearchParams().tab;
   const tab = Object.keys(TABS).find((name) => name === asked) ?? 'sessions';
   const Tab = TABS[tab];
-  const memberCount = useKnown(paths.members(group.id))?.length ?? group.memberCount;
+  const memberCount = useRoster(group)?.length ?? group.memberCount;
   // Its plan may have changed, or this admin been removed.
   useAnswer(paths.groups);
 

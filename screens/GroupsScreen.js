@@ -10,7 +10,7 @@ import List from '../components/List';
 import NotLoaded from '../components/NotLoaded';
 import { currentPlan, TRIAL_WARNING_DAYS, trialDaysLeft } from '../domain/plans';
 import { byStart, isTryOut, sessionStatus } from '../domain/sessions';
-import { useAnswer } from '../hooks/useAnswer';
+import { useAnswer, useRoster } from '../hooks/useAnswer';
 import { useNow } from '../hooks/useNow';
 import { useSessions } from '../hooks/useSessions';
 import { useAccount } from '../stores/account';
@@ -23,14 +23,15 @@ const addGroup = () => router.push('/group/new');
 
 function ListedGroup({ group, now }) {
   const sessions = useSessions(group.id).data ?? [group.nextSession].filter(Boolean);
+  const memberCount = useRoster(group)?.length ?? group.memberCount;
   const thatAre = (status) => sessions.filter((session) => sessionStatus(session, now) === status).sort(byStart);
   const opened = group.readOnly ? [] : thatAre('open');
   // The morning's session is still open when people start arriving for the next.
   const open = opened.findLast((session) => !isTryOut(session, now)) ?? opened[0];
   return (
     <GroupCard
-      group={group}
-      next={thatAre('scheduled')[0]}
+      group={{ ...group, memberCount }}
+      next={opened.find((session) => isTryOut(session, now)) ?? thatAre('scheduled')[0]}
       open={open}
       onOpen={() => router.push(routes.group(group.id))}
       onShowQr={() => router.push(routes.session(group.id, open.id))}

@@ -102,6 +102,7 @@ export default function SignInScreen() {
           <Banner icon="gift-outline" title={t('signIn.trialTitle')} body={t('signIn.trial')} style={styles.trial} />
         )}
         <Chips
+          fill
           label={t('signIn.language')}
           options={LANGUAGE_OPTIONS}
           value={i18n.language}

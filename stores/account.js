@@ -11,17 +11,19 @@ export const useAccount = create(() => ({ restored: false, account: null, token:
 
 export const accountFolder = () => `accounts/${useAccount.getState().account.id}/`;
 
-export function setAccount(account) {
+// Another tab may have signed in since, and what it stored must stay together.
+const isStoredSignIn = async (token) => (await readToken()) === token;
+
+export async function setAccount(account) {
   useAccount.setState({ account });
-  return writeStored(ACCOUNT_KEY, account);
+  if (await isStoredSignIn(useAccount.getState().token)) await writeStored(ACCOUNT_KEY, account);
 }
 
 export const setOnline = (online) => useAccount.getState().online !== online && useAccount.setState({ online });
 
 async function expire(token) {
   useAccount.setState({ token: null });
-  // Another tab may have signed in again since.
-  if ((await readToken()) === token) await removeToken();
+  if (await isStoredSignIn(token)) await removeToken();
 }
 
 export async function request(method, path, body, { timeout } = {}) {

@@ -1,5 +1,6 @@
 // What the server last said, by API path.
 import { create } from 'zustand';
+import { DELAYS } from '../constants/delays';
 import { accountFolder, request } from './account';
 import { closeStoredCache, openStoredCache, storeSoon } from './stored-cache';
 
@@ -33,7 +34,9 @@ export const noteSavedEdit = () => useCache.setState(({ revision }) => ({ revisi
 
 async function fetchInto(pending) {
   try {
-    const answer = await request('GET', pending.url);
+    const answer = await request('GET', pending.url, undefined, {
+      timeout: pending.url === pending.path ? DELAYS.wholeList : DELAYS.request,
+    });
     if (answer === undefined || pending.overtaken) return;
     for (const earlier of loads) {
       if (earlier === pending) break;

@@ -2,6 +2,8 @@
 // `saved` is the server's answer, once there is one. Applying an edit twice changes nothing more.
 import { applyMark, attendanceId } from '../domain/attendance';
 import { withChanges, withoutRecord, withRecords } from '../domain/records';
+import { changeSession } from '../domain/session-changes';
+import { toMillis } from '../domain/time';
 import { paths } from './paths';
 
 const shownOf = ({ name, label, isNewVisitor }) => ({ name, label, isNewVisitor });
@@ -57,7 +59,10 @@ export const EDIT_KINDS = {
   changeSession: {
     call: ({ id, changes }) => ['PATCH', `/sessions/${id}`, changes],
     targets: ({ id }) => [id],
-    sessions: (list, { id, changes }, saved) => withChanges(list, [id], saved ?? changes),
+    sessions: (list, { id, changes, madeAt }, saved) =>
+      list.map((each) =>
+        each.id === id ? (saved ?? { ...each, ...changeSession(each, changes, toMillis(madeAt)) }) : each,
+      ),
   },
   deleteSession: {
     call: ({ id }) => ['DELETE', `/sessions/${id}`],

@@ -13,12 +13,12 @@ export const forgetGroup = (groupId) =>
     return groupOf(data, path) === groupId ? undefined : data;
   });
 
-export async function loadGroups() {
-  const groups = await load(paths.groups);
+export function forgetUnlistedGroups(groups) {
   const onDevice = Object.entries(useCache.getState().answers).map(([path, data]) => data && groupOf(data, path));
   new Set(onDevice.filter((id) => id && !groups.some((group) => group.id === id))).forEach((id) => forgetGroup(id));
-  return groups;
 }
+
+export const loadGroups = () => load(paths.groups);
 
 async function keep(group) {
   if (!cached(paths.groups)) await loadGroups();

@@ -14,7 +14,14 @@ export const hideToast = () => useNotices.setState({ toast: null });
 export function showToast(text, { action, failed = false } = {}) {
   clearTimeout(toastTimer);
   toastTimer = setTimeout(hideToast, action ? DELAYS.toastWithAction : DELAYS.toast);
-  useNotices.setState({ toast: { text, action, failed } });
+  useNotices.setState({ toast: { text, action, failed, shownAt: Date.now() } });
+}
+
+// A question belongs to the screen that asked it. So does a toast, unless it tells of the very step that left.
+export function leaveScreen() {
+  const { toast, question } = useNotices.getState();
+  question?.answer();
+  if (Date.now() - toast?.shownAt > DELAYS.screenChange) hideToast();
 }
 
 export function describeFailure({ code, fields }) {

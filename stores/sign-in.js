@@ -1,10 +1,10 @@
 // Starting up, signing in and signing out.
 import { callApi } from '../services/api';
 import { restoreClock } from '../services/clock';
-import { readStored, removeFolder, removeStored } from '../services/storage';
+import { readStored, removeFolder, removeStored, writeStored } from '../services/storage';
 import { readToken, removeToken, writeToken } from '../services/token';
 import { i18n } from '../services/translation';
-import { ACCOUNT_KEY, accountFolder, setAccount, useAccount } from './account';
+import { ACCOUNT_KEY, accountFolder, useAccount } from './account';
 import { closeCache, openCache } from './cache';
 import { openDrafts } from './drafts';
 import { hideToast } from './notices';
@@ -38,9 +38,10 @@ export async function signIn(email, code) {
   const { token, account } = await callApi('POST', '/auth/email', { body: { email, code, language: i18n.language } });
   const sameAccount = account.id === useAccount.getState().account?.id;
   if (!sameAccount) closeAccountData();
-  await setAccount(account);
+  useAccount.setState({ account });
   if (!sameAccount) await openAccountData();
   if (!usePreferences.getState().language) await setPreferences({ language: account.language });
+  await writeStored(ACCOUNT_KEY, account);
   await writeToken(token);
   // Last, so that nothing is sent until the queue is this account's own.
   useAccount.setState({ token, online: true });

@@ -1,8 +1,9 @@
 // Catches up with the server, and fetches what a leader needs at the door before its screens are opened.
+import { DELAYS } from '../constants/delays';
 import { sessionStatus } from '../domain/sessions';
 import { now } from '../services/clock';
 import { i18n } from '../services/translation';
-import { request, setAccount } from './account';
+import { request, setAccount, useAccount } from './account';
 import { load, noteSavedEdit } from './cache';
 import { loadGroups } from './groups';
 import { paths } from './paths';
@@ -23,9 +24,15 @@ async function prefetch(group) {
   await Promise.all(underWay.map((session) => load(paths.liveList(session.id))));
 }
 
+let lastPrefetch = {};
+
 async function prefetchAll() {
+  const { token } = useAccount.getState();
+  // A signal that comes and goes must not be spent on fetching everything each time.
+  if (lastPrefetch.token === token && Date.now() - lastPrefetch.at < DELAYS.betweenPrefetches) return;
   // One group at a time leaves the line free for the screen in hand.
-  for (const group of await loadGroups()) await Promise.allSettled([prefetch(group)]);
+  for (const group of await loadGroups()) await prefetch(group);
+  lastPrefetch = { token, at: Date.now() };
 }
 
 // Failures are left to the screens, which ask for their own data and say what went wrong.

@@ -69,6 +69,7 @@ export default {
       no_names: 'Paste or type at least one name.',
       most_members: 'A group holds at most {{limit, number}} members.',
       most_sessions: 'A group holds at most {{limit, number}} sessions.',
+      is_owner: 'That address belongs to the group’s owner.',
     },
     sync: {
       willSync: 'Will sync',
@@ -397,6 +398,7 @@ export default {
       no_names: '請貼上或輸入至少一個姓名。',
       most_members: '每個小組最多 {{limit, number}} 位成員。',
       most_sessions: '每個小組最多 {{limit, number}} 場聚會。',
+      is_owner: '這是小組擁有者的電子郵件。',
     },
     sync: {
       willSync: '待同步',
@@ -707,6 +709,7 @@ export default {
       no_names: '请粘贴或输入至少一个姓名。',
       most_members: '每个小组最多 {{limit, number}} 位成员。',
       most_sessions: '每个小组最多 {{limit, number}} 场聚会。',
+      is_owner: '这是小组所有者的邮箱。',
     },
     sync: {
       willSync: '待同步',
@@ -1017,6 +1020,7 @@ export default {
       no_names: '名前を 1 人以上入力してください。',
       most_members: 'メンバーは 1 グループ {{limit, number}} 人までです。',
       most_sessions: 'セッションは 1 グループ {{limit, number}} 件までです。',
+      is_owner: 'グループのオーナーのアドレスです。',
     },
     sync: {
       willSync: '同期待ち',
@@ -1329,6 +1333,7 @@ export default {
       no_names: '이름을 하나 이상 입력해 주세요.',
       most_members: '한 그룹의 멤버는 최대 {{limit, number}}명입니다.',
       most_sessions: '한 그룹의 모임은 최대 {{limit, number}}개입니다.',
+      is_owner: '그룹 소유자의 주소입니다.',
     },
     sync: {
       willSync: '동기화 대기',

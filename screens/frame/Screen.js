@@ -13,7 +13,17 @@ import Notices from './Notices';
 const TAB_EDGES = Platform.OS === 'ios' ? undefined : ['top', 'left', 'right'];
 
 // `parent` is where Back leads from a screen opened by a link. A `tab` has a large title and no Back.
-export default function Screen({ title, tab, parent, onBack = () => goBack(parent), footer, children, ...header }) {
+// `status` is banners below the content, where their coming and going moves nothing from under a thumb.
+export default function Screen({
+  title,
+  tab,
+  parent,
+  onBack = () => goBack(parent),
+  status,
+  footer,
+  children,
+  ...header
+}) {
   const styles = useStyles();
   const focused = useIsFocused();
   return (
@@ -26,6 +36,7 @@ export default function Screen({ title, tab, parent, onBack = () => goBack(paren
             {children}
             {focused && <Notices />}
           </View>
+          {status ? <View style={COLUMN}>{status}</View> : null}
           {footer ? <View style={[styles.footer, COLUMN]}>{footer}</View> : null}
         </SafeAreaView>
       </Portal.Host>

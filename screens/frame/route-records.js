@@ -11,7 +11,7 @@ import Screen from './Screen';
 function Missing({ path }) {
   const { t } = useTranslation();
   const answer = useAnswer(path);
-  if (answer.data) return <NotFoundScreen />;
+  if (answer.fetched) return <NotFoundScreen />;
   return (
     <Screen title={t('appName')}>
       <NotLoaded answer={answer} />

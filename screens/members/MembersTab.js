@@ -45,6 +45,7 @@ export default function MembersTab({ group }) {
     <>
       <SearchBox {...search} style={styles.search} />
       <Chips
+        fill
         label={t('members.sortBy')}
         options={SORTS.map((value) => ({ value, label: t(`members.sorts.${value}`) }))}
         value={sort}

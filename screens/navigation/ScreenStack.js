@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useReminders } from '../../hooks/useReminders';
 import { useStayInSync } from '../../hooks/useStayInSync';
 import { useAccount } from '../../stores/account';
-import { useNotices } from '../../stores/notices';
+import { leaveScreen } from '../../stores/notices';
 
 const GROUP = 'group/[groupId]';
 const MEMBER = `${GROUP}/member/[memberId]`;
@@ -49,8 +49,7 @@ export default function ScreenStack() {
     if (known && !signedIn && !OPEN_TO_ALL.includes(pathname)) router.push('/sign-in');
   }, [known, signedIn, pathname]);
 
-  // A question belongs to the screen that asked it.
-  useEffect(() => () => useNotices.getState().question?.answer(), [pathname]);
+  useEffect(() => leaveScreen, [pathname]);
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -1,5 +1,5 @@
 // The QR code for a projector or a tablet at the door. It shows no names.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import IconButton from '../../components/IconButton';
@@ -8,6 +8,7 @@ import Text from '../../components/Text';
 import { useAwake } from '../../hooks/useAwake';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useNow } from '../../hooks/useNow';
+import { hideToast } from '../../stores/notices';
 import { goBack, routes } from '../../utils/routes';
 import { withSession } from '../frame/route-records';
 import Screen from '../frame/Screen';
@@ -27,6 +28,8 @@ export default withSession(function FullScreenCodeScreen({ group, session }) {
   const sideways = width > height;
   const scale = Math.max(1, Math.min(width, height) / 480);
   useAwake();
+  // The last toast may name someone.
+  useEffect(hideToast, []);
 
   const heading = (
     <View style={styles.heading}>

@@ -103,9 +103,17 @@ export default withSession(function MarkManuallyScreen({ group, session }) {
     );
   }
 
+  const status = (
+    <>
+      <SyncStatus offlineNote={live.heard ? undefined : t('session.offline')} />
+      {group.readOnly && <PlanLimit limit="group" group={group} />}
+    </>
+  );
+
   return (
     <Screen
       title={t('mark.title')}
+      status={status}
       parent={parent}
       actions={<Button kind="link" shape="small" label={t('actions.done')} onPress={() => goBack(parent)} />}
     >
@@ -121,11 +129,6 @@ export default withSession(function MarkManuallyScreen({ group, session }) {
         </View>
       </View>
       {renderRoster()}
-      {/* Below the list, so that a signal that comes and goes never moves a row from under a thumb. */}
-      <View style={COLUMN}>
-        <SyncStatus offlineNote={live.heard ? undefined : t('session.offline')} />
-        {group.readOnly && <PlanLimit limit="group" group={group} />}
-      </View>
     </Screen>
   );
 });
