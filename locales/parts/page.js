@@ -231,7 +231,7 @@ export default {
       someoneElse: '다른 사람 체크인',
       group: '그룹',
       session: '모임',
-      time: '체크인 시각',
+      time: '시각',
       date: '일시',
       early: '체크인은 {{time}}에 시작됩니다',
       earlyOnDate: '체크인은 {{date}} {{time}}에 시작됩니다',

@@ -5,7 +5,7 @@ import { findRecord, saveMark } from '../attendance/queries.js';
 import { noteTurnedAway } from '../attendance/waiting.js';
 import { invalid, Refusal } from '../errors.js';
 import { insertMember, reachMember } from '../members/queries.js';
-import { admit, findDoor } from './door.js';
+import { admit, findDoor, groupIdOf } from './door.js';
 import { readPerson } from './inputs.js';
 import { asChoices, membersCalled } from './roster.js';
 
@@ -23,10 +23,7 @@ async function memberOrVisitor(tx, groupId, { name, phone = null, email = null }
   return insertMember(tx, { groupId, name, phone, email, source: 'web', isNewVisitor: true }, now);
 }
 
-async function recordArrival(tx, submission, now) {
-  // Read again under the group's lock: the leader may have closed or deleted the session meanwhile.
-  const door = await findDoor(tx, submission.token, now);
-  admit(door, submission.code, now);
+async function recordArrival(tx, door, submission, now) {
   const { memberId, attemptId = null, ...typed } = readPerson(submission);
   const member = await (memberId
     ? pickedMember(tx, door.groupId, memberId)
@@ -46,21 +43,28 @@ async function recordArrival(tx, submission, now) {
   return { groupId: door.groupId, member, checkedInAt, isRepeat };
 }
 
+async function tellLeader(app, token) {
+  const door = await findDoor(app.db, token, app.clock.now());
+  if (door) await noteTurnedAway(app, door);
+}
+
 // Gives { groupId, member, checkedInAt } once that is on disk, or throws a Refusal.
 export async function checkIn(app, ip, submission) {
-  const { token } = submission;
-  const now = app.clock.now();
-  const door = await findDoor(app.db, token, now);
-  const retryAfter = app.doorLimits.submission({ ip, token }, door, now);
-  if (retryAfter) {
-    if (door) await noteTurnedAway(app, door);
-    throw new Refusal('too_many', { retryAfter });
-  }
-  admit(door, submission.code, now);
-
-  const arrival = await app.write(door.groupId, (tx) => recordArrival(tx, submission, app.clock.now()));
+  const { token, code } = submission;
+  const lock = (await groupIdOf(app.db, token)) ?? token;
+  const arrival = await app
+    .write(lock, async (tx) => {
+      const now = app.clock.now();
+      const door = await findDoor(tx, token, now);
+      app.doorLimits.submission({ ip, token }, door, now);
+      admit(door, code, now);
+      return recordArrival(tx, door, submission, now);
+    })
+    .catch(async (error) => {
+      if (error.code === 'too_many') await tellLeader(app, token);
+      throw error;
+    });
+  if (!arrival.isRepeat) return arrival;
   // Thrown out here, so that the repeat's new stamp is kept.
-  if (arrival.isRepeat)
-    throw new Refusal('already', { name: arrival.member.name, checkedInAt: toIso(arrival.checkedInAt) });
-  return arrival;
+  throw new Refusal('already', { name: arrival.member.name, checkedInAt: toIso(arrival.checkedInAt) });
 }

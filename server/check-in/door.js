@@ -1,4 +1,5 @@
 // The session that a check-in link stands for, with its group, and whether it lets anyone in.
+import { LRUCache } from 'lru-cache';
 import { tidyInviteCode } from '../../domain/invite-codes.js';
 import { opensAt, sessionStatus } from '../../domain/sessions.js';
 import { toIso } from '../../domain/time.js';
@@ -19,6 +20,18 @@ const selectDoor = compiled((db, $) =>
 export async function findDoor(db, token, now) {
   const [row] = await selectDoor(db, { token });
   return row && withPlan(row, now);
+}
+
+const selectGroupId = compiled((db, $) =>
+  db.selectFrom('sessions').select('groupId').where('checkInToken', '=', $.token),
+);
+
+// A link never moves to another group, so nothing here goes stale.
+const groupIds = new LRUCache({ max: 10_000 });
+
+export async function groupIdOf(db, token) {
+  if (!groupIds.has(token)) groupIds.set(token, (await selectGroupId(db, { token }))[0]?.groupId);
+  return groupIds.get(token);
 }
 
 export const doorStatus = (door, now) => (door.readOnly ? 'closed' : sessionStatus(door, now));

@@ -2,7 +2,6 @@
 import cookie from '@fastify/cookie';
 import { z } from 'zod';
 import { LIMITS } from '../../domain/fields.js';
-import { Refusal } from '../errors.js';
 import { checkIn } from './check-in.js';
 import { admit, findDoor } from './door.js';
 import { link } from './inputs.js';
@@ -35,8 +34,7 @@ export default async function checkInRoutes(app) {
   app.get('/public/suggestions', { config, schema: { querystring } }, async ({ ip, query: { token, code, q } }) => {
     const now = app.clock.now();
     const door = await findDoor(app.db, token, now);
-    const retryAfter = app.doorLimits.suggestion({ ip, token }, door, now);
-    if (retryAfter) throw new Refusal('too_many', { retryAfter });
+    app.doorLimits.suggestion({ ip, token }, door, now);
     admit(door, code, now);
     return suggestMembers(app.db, door.groupId, q);
   });

@@ -2,7 +2,7 @@
 import { LRUCache } from 'lru-cache';
 
 const STYLES = {
-  time: { hour: 'numeric', minute: '2-digit' },
+  time: { timeStyle: 'short' },
   shortDate: { weekday: 'short', month: 'short', day: 'numeric' },
   longDate: { weekday: 'long', month: 'long', day: 'numeric' },
 };

@@ -44,6 +44,17 @@ body {
 :lang(ja) .aside {
   word-break: auto-phrase;
 }
+:lang(zh) .verdict,
+:lang(zh) .notice,
+:lang(zh) .aside {
+  word-break: keep-all;
+}
+.verdict,
+.aside,
+.notice,
+#progress {
+  text-wrap: balance;
+}
 main {
   flex: 1;
 }
@@ -91,7 +102,8 @@ a:active {
   filter: brightness(0.8);
   cursor: progress;
 }
-/* The second half of a double tap must not land on somebody's name on the next view. */
+/* The second half of a double tap must not land on a button of the next view. */
+nav,
 .verdict ~ *,
 [tabindex] ~ .person {
   animation: untouchable 0.5s;

@@ -2,7 +2,6 @@
 .verdict,
 .aside {
   text-align: center;
-  text-wrap: balance;
 }
 .aside {
   margin-top: 24px;
