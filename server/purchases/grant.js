@@ -11,17 +11,18 @@ export async function grantStandard(tx, { accountId, productId }, sale, now) {
   if (!account) throw new Refusal('unauthorized');
   if (buyerId !== accountId && (await findAccount(tx, buyerId))) throw badReceipt('other_account');
 
-  const isOwn = await tx
-    .insertInto('purchases')
-    .values({ platform, storeTransactionId, accountId, productId, environment, verifiedAt: now })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['platform', 'storeTransactionId'])
-        .doUpdateSet({ verifiedAt: now })
-        .where('purchases.accountId', '=', accountId),
-    )
-    .returning('accountId')
+  const recorded = await tx
+    .selectFrom('purchases')
+    .select('accountId')
+    .where((eb) => eb.and({ platform, storeTransactionId }))
     .executeTakeFirst();
-  if (!isOwn) throw badReceipt('other_account');
+  if (recorded && recorded.accountId !== accountId) throw badReceipt('other_account');
+  if (!recorded) {
+    if (sale.onlyIfRecorded) throw badReceipt('not_verified');
+    await tx
+      .insertInto('purchases')
+      .values({ platform, storeTransactionId, accountId, productId, environment, verifiedAt: now })
+      .execute();
+  }
   return updateAccount(tx, accountId, { plan: 'standard', purchasedAt: account.purchasedAt ?? now });
 }

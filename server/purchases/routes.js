@@ -13,6 +13,7 @@ const body = z.object({
   platform: z.enum(['ios', 'android', 'web', 'local']),
   productId: z.literal(STANDARD_PRODUCT),
   receipt: z.string().trim().min(1, 'required').max(LONGEST_RECEIPT, `too_long:${LONGEST_RECEIPT}`),
+  restoring: z.boolean().optional(),
 });
 
 export default async function purchaseRoutes(app) {
@@ -21,7 +22,8 @@ export default async function purchaseRoutes(app) {
   async function redeem(accountId, purchase) {
     const sale = await verify(purchase);
     const claim = { accountId, productId: purchase.productId };
-    const account = await app.write(accountId, (tx) => grantStandard(tx, claim, sale, app.clock.now()));
+    const locks = [accountId, sale.storeTransactionId];
+    const account = await app.write(locks, (tx) => grantStandard(tx, claim, sale, app.clock.now()));
     await sale.afterGrant?.();
     return accountJson(app, account);
   }

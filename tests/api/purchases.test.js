@@ -9,13 +9,14 @@ import { startServer } from '../support/server.js';
 const server = await startServer({ env: { STORE: 'local' } });
 after(() => server.close());
 
-test('a local receipt buys Standard, and restores it on any platform without a second record', async () => {
+test('a local receipt buys Standard, and only then restores it, on any platform', async () => {
   const buyer = await newBuyer(server, 'web');
   const receipt = `local:${buyer.account.id}`;
+  assert.equal((await buyer.verify(receipt, { restoring: true })).body.error, 'bad_receipt');
   const bought = await buyer.verify(receipt);
   assert.deepEqual([bought.status, bought.body.plan], [200, 'standard']);
   server.clock.advance(40 * DAY);
-  assert.deepEqual((await buyer.verify(receipt, { platform: 'ios' })).body, bought.body);
+  assert.deepEqual((await buyer.verify(receipt, { platform: 'ios', restoring: true })).body, bought.body);
   assert.deepEqual(await buyer.purchases(), [
     { platform: 'local', storeTransactionId: buyer.account.id, environment: 'test' },
   ]);
