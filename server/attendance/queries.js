@@ -48,7 +48,8 @@ export async function saveMark(tx, stored, mark) {
   const marked = applyMark(stored, mark);
   if (marked === stored) return stored;
   const { sessionId, memberId, editedBy = stored?.editedBy ?? null, attemptId = stored?.attemptId ?? null } = mark;
-  const record = { ...marked, sessionId, memberId, editedBy, attemptId, removed: Number(marked.removed) };
+  const { removed, method, checkedInAt, changedAt } = marked;
+  const record = { sessionId, memberId, removed: Number(removed), method, checkedInAt, changedAt, editedBy, attemptId };
   await upsertRecord(tx, record);
   await countChange(tx, { sessionId, gained: headcount(record) - headcount(stored) });
   return record;
@@ -57,8 +58,13 @@ export async function saveMark(tx, stored, mark) {
 // Newest first.
 export const attendeesOf = (db, sessionId) => selectAttendees(db, { sessionId });
 
-export async function moveRecords(tx, duplicateId, memberId) {
-  const moving = await tx.deleteFrom('attendance').where('memberId', '=', duplicateId).returningAll().execute();
+export async function moveRecords(tx, duplicate, memberId) {
+  const moving = await tx
+    .deleteFrom('attendance')
+    .where('sessionId', 'in', tx.selectFrom('sessions').select('id').where('groupId', '=', duplicate.groupId))
+    .where('memberId', '=', duplicate.id)
+    .returningAll()
+    .execute();
   for (const moved of moving) {
     const own = await findRecord(tx, moved.sessionId, memberId);
     const record = { ...mergedRecord(own, moved), memberId };

@@ -11,7 +11,7 @@ export async function mergeMember(tx, group, id, intoId) {
   if (duplicate.id === member.id) return member;
   found(member.deletedAt === null);
 
-  await moveRecords(tx, duplicate.id, member.id);
+  await moveRecords(tx, duplicate, member.id);
   // Earlier duplicates follow, so that no id is more than one step from its member.
   await tx.updateTable('members').set({ mergedInto: member.id }).where('mergedInto', '=', duplicate.id).execute();
   await updateMember(tx, duplicate, { mergedInto: member.id, deletedAt: null });

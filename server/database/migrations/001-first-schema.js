@@ -130,7 +130,7 @@ const sessions = (schema, clustered) => [
   schema
     .createTable('attendance')
     .addColumn('sessionId', 'text', partOf('sessions'))
-    .addColumn('memberId', 'text', partOf('members'))
+    .addColumn('memberId', 'text', required)
     .addColumn(...flag('removed'))
     .addColumn(...choice('method', ['qr', 'manual']))
     .addColumn('checkedInAt', 'bigint', required)
@@ -139,12 +139,32 @@ const sessions = (schema, clustered) => [
     .addColumn('attemptId', 'text')
     .addPrimaryKeyConstraint('attendanceKey', ['sessionId', 'memberId'])
     .modifyEnd(clustered),
-  schema.createIndex('attendanceByMember').on('attendance').columns(['memberId', 'removed', 'sessionId']),
+];
+
+const POSTGRES_MEMBER_KEY = [
+  sql`alter table attendance add foreign key ("memberId") references members on delete cascade`,
+  sql`create index "attendanceByMember" on attendance ("memberId")`,
+];
+
+// The same promise without a foreign key's index, which would nearly double the pages that a check-in writes.
+const SQLITE_MEMBER_KEY = [
+  ...['insert', 'update of memberId'].map(
+    (event) => sql`create trigger ${sql.id(`member exists on ${event}`)} before ${sql.raw(event)} on attendance
+      when not exists (select 1 from members where id = new.memberId)
+      begin select raise(abort, 'FOREIGN KEY constraint failed'); end`,
+  ),
+  sql`create trigger "member outlives records" before delete on members
+    when exists (
+      select 1 from sessions join attendance on sessionId = id where groupId = old.groupId and memberId = old.id
+    )
+    begin select raise(abort, 'FOREIGN KEY constraint failed'); end`,
 ];
 
 export async function up(db) {
-  const clustered = db.getExecutor().adapter instanceof SqliteAdapter ? sql`without rowid` : sql``;
+  const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
+  const clustered = isSqlite ? sql`without rowid` : sql``;
   for (const step of [...signIn(db.schema), ...groups(db.schema), ...sessions(db.schema, clustered)]) {
     await step.execute();
   }
+  for (const statement of isSqlite ? SQLITE_MEMBER_KEY : POSTGRES_MEMBER_KEY) await statement.execute(db);
 }
