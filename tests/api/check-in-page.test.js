@@ -37,6 +37,25 @@ test('the form answers with the status of the JSON call', async () => {
   assert.deepEqual([unknown.status, headingOf(unknown)], [404, 'This link does not work']);
 });
 
+test('a body that is missing, repeated or no form at all still gets a page', async () => {
+  const door = await doorScene(server);
+  for (const [type, body] of [
+    [],
+    ['text/xml', '<a/>'],
+    ['application/json', '{'],
+    ['application/json', '[7]'],
+    ['application/x-www-form-urlencoded', 'name=a&name=b'],
+  ]) {
+    const reply = await fetch(`${server.url}${door.path}&lang=ja&lang=ko`, {
+      method: 'POST',
+      body,
+      headers: type && { 'content-type': type },
+    });
+    assert.equal(reply.status, 400, type);
+    assert.match(await reply.text(), /^<!doctype html>/);
+  }
+});
+
 test('a GET checks nobody in, whatever its address holds', async () => {
   const door = await doorScene(server, { roster: ['Ann'] });
   assert.equal((await door.open({ code: door.code, name: 'Ann', memberId: door.members[0].id })).status, 200);

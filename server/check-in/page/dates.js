@@ -2,7 +2,7 @@
 import { LRUCache } from 'lru-cache';
 
 const STYLES = {
-  time: { timeStyle: 'short' },
+  time: { hour: 'numeric', minute: '2-digit' },
   shortDate: { weekday: 'short', month: 'short', day: 'numeric' },
   longDate: { weekday: 'long', month: 'long', day: 'numeric' },
 };
@@ -11,7 +11,9 @@ const formats = new LRUCache({
   max: 500,
   memoMethod(key) {
     const [style, language, timeZone] = key.split(' ');
-    return new Intl.DateTimeFormat(language, { ...STYLES[style], timeZone });
+    // Without this, Node writes AM and PM in Latin letters in Korean.
+    const dayPeriod = style === 'time' && language === 'ko' ? 'short' : undefined;
+    return new Intl.DateTimeFormat(language, { ...STYLES[style], dayPeriod, timeZone });
   },
 });
 

@@ -61,6 +61,8 @@ export default async function pageRoutes(app) {
 
   app.setErrorHandler((error, request, reply) => {
     reply.code(refusalFor(error, request).status);
+    // An unreadable body fails before the schemas have run.
+    request.query = visitSchema.querystring.parse(request.query);
     return sendPage(reply, { ...readVisit(request), outcome: { kind: 'failed' } });
   });
 
