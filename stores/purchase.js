@@ -4,19 +4,22 @@ import { STANDARD_PRODUCT } from '../domain/plans';
 import { storeFor } from '../services/billing';
 import { t } from '../services/translation';
 import { request, setAccount, useAccount } from './account';
-import { noteSavedEdit } from './cache';
+import { load, noteSavedEdit } from './cache';
 import { attempt, showToast } from './notices';
-import { catchUp } from './sync';
+import { paths } from './paths';
 
 // `underWay` is buy, restore or null.
 export const usePurchase = create(() => ({ underWay: null }));
 
+async function reloadWhatWasLocked() {
+  noteSavedEdit();
+  for (const { id } of await load(paths.groups)) await load(paths.members(id));
+}
+
 async function verify(store, { restoring }) {
   const claim = { platform: store.platform, productId: STANDARD_PRODUCT, receipt: await store.receipt(), restoring };
   await setAccount(await request('POST', '/purchases/verify', claim));
-  // Groups, members and reports were all answered under the old plan.
-  noteSavedEdit();
-  catchUp();
+  Promise.allSettled([reloadWhatWasLocked()]);
 }
 
 const withStore = (underWay, deal) => () =>

@@ -28,7 +28,7 @@ function DetailsSection({ group }) {
   return (
     <Section title={t('groupSettings.group')} busy={saving}>
       <SettingRow
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('groups.edit')}
         detail={`${day} · ${formats.clockTime(group.defaultStart)} · ${zoneCity(group.timeZone)}`}
         onPress={() => router.push(routes.editGroup(group.id))}

@@ -7,7 +7,7 @@ import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import BuyButton from '../../components/settings/BuyButton';
 import Text from '../../components/Text';
-import { COLUMN, FLUSH } from '../../constants/layout';
+import { COLUMN } from '../../constants/layout';
 import { PALETTES } from '../../constants/palette';
 import { SchemeContext } from '../../hooks/useTheme';
 import { storeFor } from '../../services/billing';
@@ -24,44 +24,36 @@ const BENEFITS = {
   admins: 'person-add-outline',
 };
 
-function Offer({ account }) {
+function Standing({ owned, store }) {
   const { t } = useTranslation();
-  const underWay = usePurchase((state) => state.underWay);
-  const store = storeFor(account);
-  if (account.plan === 'standard') {
+  if (owned)
     return (
-      <>
-        <Banner
-          icon="checkmark-circle"
-          tone="green"
-          title={t('purchase.owned')}
-          body={t('settings.planNotes.standard')}
-          style={FLUSH}
-        />
-        <BuyButton label={t('actions.done')} onPress={() => goBack(PARENT)} />
-      </>
+      <Banner
+        icon="checkmark-circle"
+        tone="green"
+        title={t('purchase.owned')}
+        body={t('settings.planNotes.standard')}
+      />
     );
-  }
   if (!store)
-    return (
-      <Banner icon="storefront-outline" title={t('purchase.noStore')} body={t('purchase.noStoreBody')} style={FLUSH} />
-    );
+    return <Banner icon="storefront-outline" title={t('purchase.noStore')} body={t('purchase.noStoreBody')} />;
+  return (
+    store.isTest && <Banner icon="flask-outline" title={t('purchase.testStore')} body={t('purchase.testStoreBody')} />
+  );
+}
+
+function Actions({ owned, store }) {
+  const { t } = useTranslation();
+  const buying = usePurchase((state) => state.underWay === 'buy');
+  if (owned) return <BuyButton label={t('actions.done')} onPress={() => goBack(PARENT)} />;
+  if (!store) return null;
+  const [buy, restore] = store.isTest
+    ? ['purchase.buyTest', 'purchase.restoreTest']
+    : ['purchase.buy', 'purchase.restore'];
   return (
     <>
-      {store.isTest && (
-        <Banner icon="flask-outline" title={t('purchase.testStore')} body={t('purchase.testStoreBody')} style={FLUSH} />
-      )}
-      <BuyButton
-        label={t(store.isTest ? 'purchase.buyTest' : 'purchase.buy')}
-        busy={underWay === 'buy'}
-        onPress={buyStandard}
-      />
-      <Button
-        kind="link"
-        shape="small"
-        label={t(store.isTest ? 'purchase.restoreTest' : 'purchase.restore')}
-        onPress={restoreStandard}
-      />
+      <BuyButton label={t(buy)} busy={buying} onPress={buyStandard} />
+      <Button kind="link" shape="small" label={t(restore)} onPress={restoreStandard} />
     </>
   );
 }
@@ -69,10 +61,17 @@ function Offer({ account }) {
 export default function PurchaseScreen() {
   const { t } = useTranslation();
   const account = useAccount((state) => state.account);
+  const offer = { owned: account?.plan === 'standard', store: account && storeFor(account) };
   return (
     <SchemeContext value="dark">
       <StatusBar style="light" />
-      <Screen title={t('purchase.title')} closes parent={PARENT}>
+      <Screen
+        title={t('purchase.title')}
+        closes
+        parent={PARENT}
+        status={<Standing {...offer} />}
+        footer={<Actions {...offer} />}
+      >
         <ScrollView contentContainerStyle={styles.column}>
           <View style={styles.top}>
             <View style={styles.emblem}>
@@ -93,7 +92,6 @@ export default function PurchaseScreen() {
               </View>
             ))}
           </View>
-          <View style={styles.offer}>{account && <Offer account={account} />}</View>
         </ScrollView>
       </Screen>
     </SchemeContext>
@@ -101,17 +99,16 @@ export default function PurchaseScreen() {
 }
 
 const styles = StyleSheet.create({
-  column: { ...COLUMN, maxWidth: 460, flexGrow: 1, justifyContent: 'center', gap: 28, padding: 24 },
+  column: { ...COLUMN, maxWidth: 460, flexGrow: 1, justifyContent: 'center', gap: 22, padding: 16 },
   top: { alignItems: 'center', gap: 6 },
   emblem: {
-    marginBottom: 12,
-    padding: 20,
+    marginBottom: 4,
+    padding: 16,
     borderRadius: 20,
     backgroundColor: PALETTES.dark.greenWash,
     boxShadow: `0 0 28px ${PALETTES.dark.greenFill}55`,
   },
-  benefits: { gap: 18, paddingHorizontal: 4 },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  words: { flex: 1 },
-  offer: { gap: 12 },
+  benefits: { gap: 14, maxWidth: '100%', alignSelf: 'center' },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flexShrink: 1 },
 });

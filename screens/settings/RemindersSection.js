@@ -24,7 +24,7 @@ function LeadTime({ value, onChange }) {
   });
   return (
     <Field label={t('reminders.lead')}>
-      <Chips label={t('reminders.lead')} options={options} value={value} onChange={onChange} />
+      <Chips fill label={t('reminders.lead')} options={options} value={value} onChange={onChange} />
     </Field>
   );
 }
