@@ -8,28 +8,30 @@ const BULLET = /[\p{Pd}\p{So}\p{Co}\ufe0f*＊+>•‣⁃·・･→]|\[[ xX]?\]/
 const LIST_NUMBER = /[(（#]?\p{Nd}{1,4}(?:[.．)）、:：]+|\s+\p{Pd}\s)|#\d{1,4}\s|[①-⒛]|\d\ufe0f?\u20e3/u;
 const LIST_MARKS = new RegExp(`^(?:[\\s\\u200b]|${LIST_NUMBER.source}|${BULLET.source})+`, BULLET.flags);
 const BARE_NUMBER = /^\s*\p{Nd}{1,4}\s+/u;
+// A chat's code fence, or Excel's note of its separator.
+const FORMAT_NOTE = /^\s*(?:```|sep=)/;
 const CONTACT_OR_DATE = /\S@\S|\d(?:[\s()./-]*\d){5}/;
 const COLUMN_TITLES = new Set(['name', 'names', 'fullname', '姓名', '名字', '名前', '氏名', '이름', '성명']);
 
 const unquote = (text) => (/^"(?:[^"]|"")*"$/.test(text) ? text.slice(1, -1).replaceAll('""', '"').trim() : text);
 
-// One comma may belong to a name: "Lee, Jon" or "Ray Diaz, Jr."
+// One comma and its space may belong to a name: "Lee, Jon" or "Ray Diaz, Jr."
 function hasColumns(text) {
   const plain = text.normalize('NFKC');
-  return /[\t;|、]|",|,"|,.*,|,\s*\d|^\d+,/.test(plain) || CONTACT_OR_DATE.test(plain);
+  return /[\t;|、]|",|,\S|,.*,|,\s*\d|^\d+,/.test(plain) || CONTACT_OR_DATE.test(plain);
 }
 
 function namesIn(text) {
   const lines = text
     .split(LINE_BREAK)
     .map((typed, index) => ({ line: index + 1, typed }))
-    .filter(({ typed }) => hasLetterOrDigit(typed));
+    .filter(({ typed }) => hasLetterOrDigit(typed) && !FORMAT_NOTE.test(typed));
   const numbered = lines.filter(({ typed }) => BARE_NUMBER.test(typed)).length > Math.max(1, lines.length / 2);
   const tidy = (typed) =>
     unquote(
       (numbered ? typed.replace(BARE_NUMBER, '') : typed)
         .replace(LIST_MARKS, '')
-        .replace(/^[\s,;|]+|[\s,;|，、；]+$/g, ''),
+        .replace(/^[\s,;|]+|[\s,;|，、；*]+$/g, ''),
     );
   return lines.map(({ line, typed }) => ({ line, name: tidy(typed) })).filter(({ name }) => name);
 }

@@ -29,7 +29,7 @@ test('any mix of list marks, blank lines and line endings gives the clean names'
     '\uf0b7 ',
     '\ufeff',
   );
-  const ending = fc.constantFrom('\n', '\r\n', '\r', ' \n\n', '\t\n', ',\n', '\n---\n');
+  const ending = fc.constantFrom('\n', '\r\n', '\r', ' \n\n', '\t\n', ',\n', '\n---\n', '**\n', '\n```csv\n');
   fc.assert(
     fc.property(fc.array(fc.tuple(mark, ending), { minLength: NAMES.length, maxLength: NAMES.length }), (dressing) => {
       const text = NAMES.map((name, index) => dressing[index].join(name)).join('');
@@ -70,6 +70,8 @@ test('a row with several columns is refused, by its line', () => {
     '"Ann","Lee"',
     '王明、李华',
     'Ann,42',
+    'Ann,alto',
+    '王明，李华',
   ]) {
     assert.deepEqual(readPastedRoster(`Bo\n\n${row}`, []), { columnsAt: 3 }, row);
   }
