@@ -1,4 +1,5 @@
 // Sub-tabs: pills that scroll sideways when they do not fit. An option is { value, label, count? }.
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN, GUTTER, TARGET } from '../constants/layout';
 import { themedStyles } from '../hooks/useTheme';
@@ -7,9 +8,14 @@ import Touch from './Touch';
 
 export default function Pills({ options, value, onChange }) {
   const styles = useStyles();
+  const strip = useRef(null);
+  const inLatterHalf = options.findIndex((option) => option.value === value) >= options.length / 2;
+  useEffect(() => void (inLatterHalf ? strip.current.scrollToEnd() : strip.current.scrollTo({ x: 0 })), [inLatterHalf]);
+
   return (
     <View style={styles.edge}>
       <ScrollView
+        ref={strip}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}

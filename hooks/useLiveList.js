@@ -5,6 +5,7 @@ import { feelArrival } from '../services/haptics';
 import { pollLiveList } from '../stores/attendance';
 import { load, useCache } from '../stores/cache';
 import { loadGroups } from '../stores/groups';
+import { loadRosterSoon } from '../stores/members';
 import { describeFailure } from '../stores/notices';
 import { paths } from '../stores/paths';
 import { useCanFetch, useKnown, useOnline } from './useAnswer';
@@ -57,12 +58,9 @@ function useEveryone(groupId, attendees) {
     return members && others.length > 0 ? [...members, ...others] : members;
   }, [members, attendees]);
 
-  // One fetch serves all the visitors who arrive together.
   const lacking = everyone?.length - members?.length;
   useEffect(() => {
-    if (!canFetch || !lacking) return;
-    const timer = setTimeout(() => Promise.allSettled([load(paths.members(groupId))]), DELAYS.rosterCatchUp);
-    return () => clearTimeout(timer);
+    if (canFetch && lacking) loadRosterSoon(groupId);
   }, [canFetch, groupId, lacking]);
   return everyone;
 }

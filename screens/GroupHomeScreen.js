@@ -37,12 +37,14 @@ function AddButtons({ group, tab }) {
     <View style={styles.pair}>
       <Button
         kind="quiet"
+        shape="small"
         label={t('paste.title')}
         onPress={open(routes.member(group.id, 'paste'))}
         style={[styles.add, styles.half]}
       />
       <Button
         icon="add"
+        shape="small"
         label={t('members.add')}
         onPress={open(routes.member(group.id, 'new'))}
         style={[styles.add, styles.half]}
@@ -83,5 +85,5 @@ export default withGroup(function GroupHomeScreen({ group }) {
 const styles = StyleSheet.create({
   add: { borderRadius: 16 },
   pair: { flexDirection: 'row', gap: 8 },
-  half: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
+  half: { flexGrow: 1, flexShrink: 1, minHeight: 52, paddingHorizontal: 8 },
 });

@@ -1,8 +1,9 @@
 // Changes to a roster. `subject` names an edit in the list of those that were refused.
+import { DELAYS } from '../constants/delays';
+import { withoutRecord, withRecords } from '../domain/records';
 import { newId } from '../services/ids';
 import { request } from './account';
-import { noteSavedEdit, reviseAnswer } from './cache';
-import { withoutRecord, withRecords } from '../domain/records';
+import { load, noteSavedEdit, reviseAnswer } from './cache';
 import { paths } from './paths';
 import { enqueue } from './queue';
 
@@ -43,4 +44,16 @@ export async function mergeMember(groupId, duplicate, into) {
   const member = await request('POST', `/members/${duplicate.id}/merge`, { intoId: into.id });
   reviseAnswer(paths.members(groupId), (members) => withRecords(withoutRecord(members, duplicate.id), [member]));
   noteSavedEdit();
+}
+
+const rostersDue = new Set();
+
+// One fetch serves all the visitors who arrive together.
+export function loadRosterSoon(groupId) {
+  if (rostersDue.has(groupId)) return;
+  rostersDue.add(groupId);
+  setTimeout(() => {
+    rostersDue.delete(groupId);
+    Promise.allSettled([load(paths.members(groupId))]);
+  }, DELAYS.rosterCatchUp);
 }

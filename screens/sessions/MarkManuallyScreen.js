@@ -18,6 +18,7 @@ import { useAnswer, useUnsyncedIds } from '../../hooks/useAnswer';
 import { useFormats } from '../../hooks/useFormats';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useMemberSearch } from '../../hooks/useMemberSearch';
+import { useSteadyOrder } from '../../hooks/useSteadyOrder';
 import { markAttendance } from '../../stores/attendance';
 import { addMembers } from '../../stores/members';
 import { attempt, showToast } from '../../stores/notices';
@@ -67,6 +68,7 @@ export default withSession(function MarkManuallyScreen({ group, session }) {
 
   const present = useMemo(() => new Set(live.attendees.map(({ id }) => id)), [live.attendees]);
   const { found, searching, search } = useMemberSearch(live.everyone);
+  const listed = useSteadyOrder(found, members.fetched && members.data);
   const typedKey = nameKey(search.value);
   const isStranger = searching && !group.readOnly && !found.some(({ name }) => nameKey(name) === typedKey);
 
@@ -93,7 +95,7 @@ export default withSession(function MarkManuallyScreen({ group, session }) {
     if (!live.heard && !live.offline) return <NotLoaded answer={live} />;
     return (
       <List
-        items={found}
+        items={listed}
         renderRow={renderRow}
         empty={!searching && <EmptyState icon="people-outline" title={t('members.empty')} body={t('mark.emptyHint')} />}
         footer={

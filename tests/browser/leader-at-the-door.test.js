@@ -112,3 +112,13 @@ test('Mark manually searches 300 members, counts along, and adds a walk-in', asy
   await app.sees('2 of 301 present');
   await becomes(present, ['José Ruiz', 'Walter Pike']);
 });
+
+test('a visitor who scans during Mark manually moves no row', async (t) => {
+  const { app, api, group, scan } = await atTheDoor(t, ['Bo']);
+  await api.addMember(group, 'Cy');
+  await app.tap('Mark manually');
+  await app.sees('0 of 2 present');
+  await scan('Ann');
+  await app.sees('1 of 3 present');
+  assert.deepEqual(await app.text(/^(Ann|Bo|Cy)$/).allInnerTexts(), ['Bo', 'Cy', 'Ann']);
+});
