@@ -62,7 +62,7 @@ export const fields = {
     .overwrite((value) => plainWidth(value).toLowerCase())
     .min(1, 'required')
     .max(LIMITS.email, { error: `too_long:${LIMITS.email}`, abort: true })
-    .regex(/^[^\s@<>,;:"()]+@[^\s@<>,;:"().]+(\.[^\s@<>,;:"().]+)+$/, 'email'),
+    .regex(/^(?!.*[\s\p{Cc}<>,;:"()])[^@]+@[^@.]+(\.[^@.]+)+$/u, 'email'),
   phone: string.overwrite(tidyPhone).regex(/^(?=.*\d)[\d+ -]{6,20}$/, 'phone'),
   signInCode: string
     .overwrite((value) => plainWidth(value).replace(/[\s-]/g, ''))

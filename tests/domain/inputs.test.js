@@ -21,7 +21,8 @@ test('phones, emails and codes are tidied as people type them', () => {
   assert.equal(outcome(fields.email, ' Ann＠Example.org '), 'ann@example.org');
   assert.equal(outcome(fields.signInCode, ' １２３４ 5678'), '12345678');
   assert.deepEqual(outcome(fields.phone, '12345'), { body: 'phone' });
-  assert.deepEqual(outcome(fields.email, 'ann@example'), { body: 'email' });
+  for (const typed of ['ann@example', 'ann@example..org', 'a\x1b@example.org', 'a@example.org\nb', 'a@b.org, c@d.org'])
+    assert.deepEqual(outcome(fields.email, typed), { body: 'email' });
 });
 
 test('a limit counts characters and is named in the refusal', () => {
