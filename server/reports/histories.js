@@ -5,6 +5,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { selectAttendeeIds, selectMembers, selectSessions } from './queries.js';
+import { seatFinder } from './seats.js';
 
 const KEPT_BYTES = 32 * 1024 * 1024;
 const ENTRY_BYTES = 400;
@@ -13,8 +14,6 @@ const ENTRY_BYTES = 400;
 const SLICE = 10_000;
 const QUERY_COST = 50;
 const costOf = (session) => QUERY_COST + session.presentCount;
-
-const seatsById = (members) => new Map(members.map(({ id, seat }) => [id, seat]));
 
 export class Histories {
   #app;
@@ -51,15 +50,15 @@ export class Histories {
       for (const session of sessions) session.seats = this.#keptSeats(session);
       const unread = sessions.filter(({ seats }) => !seats);
       if (unread.reduce((cost, session) => cost + costOf(session), 0) <= budget) {
-        const seatOf = seatsById(members);
-        for (const session of unread) session.seats = await this.#readSeats(db, session, seatOf);
+        const seatsOf = seatFinder(members);
+        for (const session of unread) session.seats = await this.#readSeats(db, session, seatsOf);
       }
       return { members, sessions };
     });
   }
 
   async #readAhead({ members, sessions }) {
-    const seatOf = seatsById(members);
+    const seatsOf = seatFinder(members);
     let budget = 0;
     for (const session of sessions) {
       if (budget <= 0) {
@@ -67,7 +66,7 @@ export class Histories {
         budget = SLICE;
       }
       if (this.#keptSeats(session)) continue;
-      await this.#readSeats(this.#app.db, session, seatOf);
+      await this.#readSeats(this.#app.db, session, seatsOf);
       budget -= costOf(session);
     }
     await this.#takeTurn();
@@ -79,10 +78,10 @@ export class Histories {
     return kept?.revision === revision ? kept.seats : undefined;
   }
 
-  async #readSeats(db, { checkInToken, revision }, seatOf) {
+  async #readSeats(db, { checkInToken, revision }, seatsOf) {
     const [row] = await selectAttendeeIds(db, { checkInToken, revision });
     if (!row) return undefined;
-    const seats = new Uint32Array((row.ids?.split(',') ?? []).map((id) => seatOf.get(id)));
+    const seats = seatsOf(row.ids ?? '');
     this.#kept.set(checkInToken, { revision, seats });
     return seats;
   }

@@ -72,6 +72,17 @@ test('a session made again under a deleted one’s id does not inherit its atten
   assert.deepEqual([(await rateOf(ann)).attended, (await rateOf(bob)).attended], [0, 1]);
 });
 
+test('members whose ids begin alike are told apart', async () => {
+  const { leader, group, sessionAt, read } = await reportScene(server);
+  const add = (name, last) => leader.addMember(group, name, { id: `00000000-0000-4000-8000-00000000000${last}` });
+  const [, bob] = await Promise.all(['Ann', 'Bob', 'Cara'].map(add));
+  await leader.mark(await sessionAt('2027-03-05T19:00Z'), bob);
+  assert.deepEqual(
+    (await read('detail?month=2027-03')).rows.map(({ total }) => total),
+    [0, 1, 0],
+  );
+});
+
 test('a merge while a long history is being read shows wholly or not at all', async () => {
   const { leader, weekly, regulars, tick, read } = await reportScene(server);
   const [ann, duplicate] = await regulars(['Ann', 'Anne']);
