@@ -1,7 +1,7 @@
 // Which view a visit gets, and the words in it. An `outcome` is { kind, ...details } of the last check-in sent.
 import { createInstance } from 'i18next';
 import { fieldMessage } from '../../../domain/fields.js';
-import { LANGUAGE_NAMES } from '../../../domain/languages.js';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../../domain/languages.js';
 import { nameKey, nameOrder } from '../../../domain/names.js';
 import { opensAt } from '../../../domain/sessions.js';
 import { dateIn } from '../../../domain/time.js';
@@ -14,6 +14,15 @@ const LONGEST_REFRESH_SECONDS = 30;
 
 const i18n = createInstance();
 i18n.init(translationSettings);
+
+// Most strings take no values, so each of those is looked up once.
+function translator(language) {
+  const t = i18n.getFixedT(language);
+  const plain = {};
+  return (key, values) => (values ? t(key, values) : (plain[key] ??= t(key)));
+}
+
+const translators = Object.fromEntries(LANGUAGES.map((language) => [language, translator(language)]));
 
 const secondsUntil = (instant, now) => Math.max(1, Math.ceil((instant - now) / 1000));
 
@@ -82,7 +91,7 @@ function chooseView(scene, t, write) {
 // `scene` is a visit with its outcome, and with the door, remembered members and time where they are known.
 export function pageContent(scene) {
   const { door, language, address, token, outcome, remembered = [], shown = '' } = scene;
-  const t = i18n.getFixedT(language);
+  const t = translators[language];
   const write = dateWriter(language, door?.timeZone);
   const view = chooseView(scene, t, write);
   return {

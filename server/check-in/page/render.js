@@ -41,4 +41,6 @@ export const PAGE_HEADERS = {
 
 const eta = new Eta({ views: join(import.meta.dirname, 'views'), cache: true, rmWhitespace: true });
 
-export const renderPage = (content) => eta.render('./layout', { ...content, style, scripts });
+// A page that asks for its next view has the style and scripts already.
+export const renderPage = (content, { minimal }) =>
+  eta.render('./layout', { ...content, style: minimal ? '' : style, scripts: minimal ? [] : scripts });

@@ -10,9 +10,13 @@ import { pageContent } from './content.js';
 import { PAGE_HEADERS, renderPage } from './render.js';
 import { formSchema, LANGUAGE_COOKIE, readVisit, visitSchema } from './visit.js';
 
-const config = { public: true };
+// A minimal result is two packets, and compressing it would cost more than the check-in itself.
+const routeOptions = { config: { public: true }, compress: { threshold: 3000 } };
 
-const sendPage = (reply, scene) => reply.headers(PAGE_HEADERS).send(renderPage(pageContent(scene)));
+function sendPage(reply, scene) {
+  const minimal = reply.request.headers.prefer === 'return=minimal';
+  return reply.headers(PAGE_HEADERS).send(renderPage(pageContent(scene), { minimal }));
+}
 
 // A page carries its outcome, signed, so that another language can show it again without a second check-in.
 const sealKey = (app, token) => `${app.cookieSecret} ${token}`;
@@ -66,11 +70,11 @@ export default async function pageRoutes(app) {
     return sendPage(reply, { ...readVisit(request), outcome: { kind: 'failed' } });
   });
 
-  app.get('/c/:token', { config, schema: visitSchema }, (request, reply) =>
+  app.get('/c/:token', { ...routeOptions, schema: visitSchema }, (request, reply) =>
     showPage(request, reply, readVisit(request), {}),
   );
 
-  app.post('/c/:token', { config, schema: { ...visitSchema, body: formSchema } }, async (request, reply) => {
+  app.post('/c/:token', { ...routeOptions, schema: { ...visitSchema, body: formSchema } }, async (request, reply) => {
     const { switchTo, intent, shown } = request.body;
     const visit = readVisit(request);
     if (!switchTo) return showPage(request, reply, visit, intent ? {} : await submit(request, reply, visit));

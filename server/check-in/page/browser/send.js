@@ -33,7 +33,12 @@ async function load(body, patience = PATIENCE) {
   const request = new AbortController();
   setTimeout(() => request.abort(), patience);
   try {
-    const reply = await fetch(byId('entry').action, { method: body ? 'POST' : 'GET', body, signal: request.signal });
+    const reply = await fetch(byId('entry').action, {
+      method: body ? 'POST' : 'GET',
+      headers: { prefer: 'return=minimal' },
+      body,
+      signal: request.signal,
+    });
     const page = new DOMParser().parseFromString(await reply.text(), 'text/html');
     return reply.status < 500 && viewOf(page) ? page : undefined;
   } catch {

@@ -44,20 +44,16 @@ dl {
 }
 dl div {
   display: flex;
+  flex-wrap: wrap;
   justify-content: space-between;
-  gap: 16px;
+  gap: 2px 16px;
   padding: 14px 0;
 }
 dl div + div {
   border-top: 1px solid var(--hairline);
 }
-dt {
-  flex: none;
-  max-width: 45%;
-}
 dd {
   font-weight: 500;
-  text-align: end;
 }
 @media (prefers-reduced-motion: no-preference) {
   .good {
