@@ -10,7 +10,7 @@ import { pageContent } from './content.js';
 import { PAGE_HEADERS, renderPage } from './render.js';
 import { formSchema, LANGUAGE_COOKIE, readVisit, visitSchema } from './visit.js';
 
-// A minimal result is two packets, and compressing it would cost more than the check-in itself.
+// A minimal result is under 3 KB, and compressing it would cost more than the check-in itself.
 const routeOptions = { config: { public: true }, compress: { threshold: 3000 } };
 
 function sendPage(reply, scene) {
