@@ -81,8 +81,8 @@ export default {
       hint: 'A notification on the owner’s and each admin’s phone.',
       onPhone: 'Reminders come in the phone app, not in a browser.',
       lead: 'How long before',
-      minutes_one: '{{count, number}} minute',
-      minutes_other: '{{count, number}} minutes',
+      minutes_one: '{{count, number}} min',
+      minutes_other: '{{count, number}} min',
       hours_one: '{{count, number}} hour',
       hours_other: '{{count, number}} hours',
       days_one: '{{count, number}} day',
@@ -95,7 +95,7 @@ export default {
     },
     purchase: {
       title: 'Purchase',
-      terms: 'Pay once. No subscription, nothing to cancel.',
+      terms: 'Pay once.\nNo subscription, nothing to cancel.',
       benefits: {
         groups: 'Unlimited groups and members',
         reports: 'All four reports',
@@ -513,7 +513,7 @@ export default {
     },
     purchase: {
       title: '購入',
-      terms: '買い切りです。定期課金も解約もありません。',
+      terms: '買い切りです。\n定期課金も解約もありません。',
       benefits: {
         groups: 'グループもメンバーも無制限',
         reports: '4 種類すべてのレポート',
@@ -652,7 +652,7 @@ export default {
     },
     purchase: {
       title: '구매',
-      terms: '한 번만 결제합니다. 구독이 아니라 해지할 필요도 없습니다.',
+      terms: '한 번만 결제합니다.\n구독도, 해지도 없습니다.',
       benefits: {
         groups: '그룹과 멤버 무제한',
         reports: '네 가지 보고서 모두',

@@ -37,7 +37,7 @@ function PlanSection({ account, groups }) {
         <SettingRow
           icon="lock-open-outline"
           label={t('limits.purchase')}
-          detail={t('purchase.terms')}
+          detail={t('purchase.benefits.groups')}
           onPress={() => router.push('/purchase')}
         />
       )}
