@@ -93,13 +93,13 @@ export default function AdminsSection({ group }) {
       )) ?? <NotLoaded answer={admins} />}
       {!group.readOnly && (
         <View style={styles.form}>
+          {admins.data?.some(({ inviteEmail }) => inviteEmail === latest?.inviteEmail) && <Outcome admin={latest} />}
           {/* Each invitation leaves a fresh form. */}
           <InviteForm
             key={invitations.length}
             group={group}
             onInvited={(admin) => setInvitations([...invitations, admin])}
           />
-          {admins.data?.some(({ inviteEmail }) => inviteEmail === latest?.inviteEmail) && <Outcome admin={latest} />}
         </View>
       )}
     </Section>
