@@ -1,5 +1,5 @@
 // Sub-tabs: pills that scroll sideways when they do not fit. An option is { value, label, count? }.
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN, GUTTER, TARGET } from '../constants/layout';
 import { themedStyles } from '../hooks/useTheme';
@@ -10,12 +10,17 @@ export default function Pills({ options, value, onChange }) {
   const styles = useStyles();
   const strip = useRef(null);
   const inLatterHalf = options.findIndex((option) => option.value === value) >= options.length / 2;
-  useEffect(() => void (inLatterHalf ? strip.current.scrollToEnd() : strip.current.scrollTo({ x: 0 })), [inLatterHalf]);
+  const reveal = useCallback(
+    () => void (inLatterHalf ? strip.current?.scrollToEnd() : strip.current?.scrollTo({ x: 0 })),
+    [inLatterHalf],
+  );
+  useEffect(reveal, [reveal]);
 
   return (
     <View style={styles.edge}>
       <ScrollView
         ref={strip}
+        onContentSizeChange={reveal}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}

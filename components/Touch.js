@@ -3,6 +3,9 @@ import { TouchableRipple } from 'react-native-paper';
 
 const PRESSED = 'rgba(128, 128, 128, 0.25)';
 
+// Android's ripple, kept from replacing the background.
+const OVER_THE_FILL = { color: PRESSED, foreground: true };
+
 export default function Touch({ role = 'button', label, children, onPress, ...rest }) {
   // A browser presses only buttons with Space.
   function pressWithSpace(event) {
@@ -18,6 +21,7 @@ export default function Touch({ role = 'button', label, children, onPress, ...re
       aria-label={label}
       rippleColor={PRESSED}
       underlayColor={PRESSED}
+      background={OVER_THE_FILL}
       onPress={() => onPress()}
       onKeyDown={role === 'button' || rest.disabled ? undefined : pressWithSpace}
       {...rest}

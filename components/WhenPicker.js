@@ -1,5 +1,5 @@
 // The phone's own date or time picker. Its Date only carries the numbers; no time zone is meant.
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,31 +15,23 @@ export default function WhenPicker({ mode, value, onChange, ...box }) {
   const { language } = useTranslation().i18n;
   const [open, setOpen] = useState(false);
   const { pattern, onIos, toDate } = MODES[mode];
-  const inPlace = Platform.OS === 'ios';
+  const picker = {
+    mode,
+    value: toDate(value),
+    onValueChange: (event, picked) => onChange(lightFormat(picked, pattern)),
+  };
 
-  function toggle() {
+  function show() {
     Keyboard.dismiss();
-    setOpen(!open);
-  }
-
-  function pick(event, picked) {
-    setOpen(inPlace);
-    onChange(lightFormat(picked, pattern));
+    // As a component, Android's dialog would start again whenever the form is drawn.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
+    else setOpen(!open);
   }
 
   return (
     <>
-      <ValueBox {...box} onPress={toggle} />
-      {open && (
-        <DateTimePicker
-          mode={mode}
-          display={inPlace ? onIos : 'default'}
-          locale={language}
-          value={toDate(value)}
-          onValueChange={pick}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
+      <ValueBox {...box} onPress={show} />
+      {open && <DateTimePicker {...picker} display={onIos} locale={language} />}
     </>
   );
 }

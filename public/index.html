@@ -27,6 +27,9 @@
       * {
         font-synthesis: none;
       }
+      :lang(ja) {
+        word-break: auto-phrase;
+      }
       :lang(ko) {
         word-break: keep-all;
       }

@@ -6,12 +6,15 @@ import { knownZoneName } from '../domain/zones';
 // Making a formatter costs far more than using one.
 const formatters = new Map();
 
+function once(key, make) {
+  if (!formatters.has(key)) formatters.set(key, make());
+  return formatters.get(key);
+}
+
 function formatter(language, timeZone, options) {
   const key = JSON.stringify([language, timeZone, options]);
-  return (instant) => {
-    if (!formatters.has(key)) formatters.set(key, new Intl.DateTimeFormat(language, { ...options, timeZone }));
-    return formatters.get(key).format(toMillis(instant));
-  };
+  return (instant) =>
+    once(key, () => new Intl.DateTimeFormat(language, { ...options, timeZone })).format(toMillis(instant));
 }
 
 const DAY = { weekday: 'short', month: 'short', day: 'numeric' };
@@ -50,6 +53,6 @@ export function formatsFor(language, timeZone, now) {
     // 2023 began on a Sunday.
     weekdayName: (weekday, width = 'short') => ofCalendar({ weekday: width })(`2023-01-0${weekday + 1}`),
     percent: (rate) => (typeof rate === 'number' ? `${wholePercent(rate)}%` : '—'),
-    number: (value) => value.toLocaleString(language),
+    number: (value) => once(language, () => new Intl.NumberFormat(language)).format(value),
   };
 }
