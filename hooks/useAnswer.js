@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useAccount } from '../stores/account';
 import { load, useCache } from '../stores/cache';
-import { applyEdit, targetsOf } from '../stores/edit-kinds';
+import { applyEdits, targetsOf } from '../stores/edit-kinds';
 import { describeFailure } from '../stores/notices';
 import { paths } from '../stores/paths';
 import { useQueue } from '../stores/queue';
@@ -12,7 +12,7 @@ import { useQueue } from '../stores/queue';
 export function useKnown(path, whenUnknown) {
   const data = useCache((state) => state.answers[path]) ?? whenUnknown;
   const edits = useQueue((state) => state.edits);
-  return useMemo(() => data && edits.reduce((shown, edit) => applyEdit(shown, path, edit), data), [data, path, edits]);
+  return useMemo(() => data && applyEdits(data, path, edits), [data, path, edits]);
 }
 
 // The ids of members, sessions and attendance records with an edit waiting.

@@ -5,7 +5,7 @@ import { comingReminders } from '../domain/reminders';
 import { setReminders } from '../services/reminders';
 import { useAccount } from '../stores/account';
 import { cached, useCache } from '../stores/cache';
-import { applyEdit } from '../stores/edit-kinds';
+import { applyEdits } from '../stores/edit-kinds';
 import { paths } from '../stores/paths';
 import { useQueue } from '../stores/queue';
 import { checkReminderPermission, useReminderPermission } from '../stores/reminders';
@@ -15,7 +15,7 @@ const SETTLE_MS = 300;
 
 function sessionsOf(group) {
   const path = paths.sessions(group.id);
-  return useQueue.getState().edits.reduce((shown, edit) => applyEdit(shown, path, edit), cached(path) ?? []);
+  return applyEdits(cached(path) ?? [], path, useQueue.getState().edits);
 }
 
 function wantedReminders(language) {

@@ -1,7 +1,7 @@
 // A group's sessions, with marks that are still waiting counted in.
 import { useMemo } from 'react';
 import { cached } from '../stores/cache';
-import { applyEdit } from '../stores/edit-kinds';
+import { applyEdits } from '../stores/edit-kinds';
 import { paths } from '../stores/paths';
 import { useQueue } from '../stores/queue';
 import { useAnswer } from './useAnswer';
@@ -11,7 +11,7 @@ function withWaitingMarks(session, edits) {
   if (marks.length === 0) return session;
   const path = paths.liveList(session.id);
   const heard = cached(path);
-  const { attendees } = marks.reduce((list, mark) => applyEdit(list, path, mark), heard ?? { session, attendees: [] });
+  const { attendees } = applyEdits(heard ?? { session, attendees: [] }, path, marks);
   return { ...session, presentCount: attendees.length + (heard ? 0 : session.presentCount) };
 }
 

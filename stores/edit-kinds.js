@@ -103,6 +103,8 @@ export function applyEdit(data, path, edit, saved) {
   return data;
 }
 
+export const applyEdits = (data, path, edits) => edits.reduce((shown, edit) => applyEdit(shown, path, edit), data);
+
 export const targetsOf = (edit) => EDIT_KINDS[edit.kind].targets(edit);
 
 const overlap = (some, others) => some.some((id) => others.includes(id));
