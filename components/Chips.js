@@ -52,6 +52,6 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.hairline,
   },
-  filling: { flexGrow: 1, paddingHorizontal: 5 },
+  filling: { flexGrow: 1, maxWidth: '55%', paddingHorizontal: 5 },
   chosen: { borderColor: colors.blue, backgroundColor: colors.quietButton },
 }));

@@ -1,7 +1,7 @@
 // A session's QR code over its invite code: always black on white, whatever the theme.
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { SOFT_SHADOW } from '../../constants/layout';
 import { PALETTES } from '../../constants/palette';
@@ -17,7 +17,7 @@ export default memo(function QrCard({ link, inviteCode, size, style }) {
   return (
     <SchemeContext value="light">
       <View style={[styles.card, style]}>
-        <View accessible role="img" aria-label={t('session.qrCode')}>
+        <View accessible role="img" aria-label={t('session.qrCode')} style={styles.modules}>
           <QRCode value={link} size={size} quietZone={size * QUIET_SHARE} />
         </View>
         <View style={styles.code}>
@@ -43,5 +43,7 @@ const styles = StyleSheet.create({
     ...SOFT_SHADOW,
   },
   code: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: 12 },
+  // A browser would draw grey seams between the rows.
+  modules: Platform.select({ web: { shapeRendering: 'crispEdges' }, default: {} }),
   letters: { letterSpacing: 3 },
 });

@@ -1,7 +1,7 @@
 // Attendance Rate: the leaderboard, with its period and its filter.
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Chips, { Chip } from '../../components/Chips';
 import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
@@ -29,8 +29,9 @@ export default function RateReport({ group, choice: { months, slipping = false }
 
   const header = (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.filters}>
+      <View style={styles.filters}>
         <Chips
+          fill
           label={t('reports.rate.period')}
           options={PERIODS.map((value) => ({
             value,
@@ -41,12 +42,13 @@ export default function RateReport({ group, choice: { months, slipping = false }
           style={styles.periods}
         />
         <Chip
+          fill
           role="checkbox"
           label={t('reports.rate.slipping', { least: SLIPPING_AFTER })}
           chosen={slipping}
           onPress={() => onChoose({ months, slipping: !slipping })}
         />
-      </ScrollView>
+      </View>
       <ReportStatus group={group} report={report} />
       {rows.length > 0 && <Note action={<CopyButton table={rateTable(rows)} />}>{t('reports.rate.how')}</Note>}
     </>
@@ -82,6 +84,13 @@ export default function RateReport({ group, choice: { months, slipping = false }
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: 4, paddingHorizontal: GUTTER, paddingVertical: 4 },
-  periods: { flexWrap: 'nowrap', gap: 4 },
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: 440,
+    gap: 4,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 4,
+  },
+  periods: { flexGrow: 3, flexShrink: 1, gap: 4 },
 });
