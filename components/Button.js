@@ -7,10 +7,10 @@ import Spinner from './Spinner';
 import Text from './Text';
 import Touch from './Touch';
 
-const TONES = { filled: 'onButton', quiet: 'blue', link: 'blue', danger: 'red' };
+const TONES = { filled: 'onButton', quiet: 'blue', link: 'blue', danger: 'red', buy: 'qrInk' };
 const TEXT_SIZES = { regular: 17, small: 15, stacked: 13 };
 
-// `kind` is filled, quiet, link or danger. `shape` is regular, small, or stacked with the icon above the label.
+// `kind` is filled, quiet, link, danger or buy. `shape` is regular, small, or stacked with the icon above the label.
 export default function Button({
   label,
   name,
@@ -62,6 +62,7 @@ const useStyles = themedStyles((colors) => ({
   filled: { backgroundColor: colors.button },
   quiet: { backgroundColor: colors.quietButton, borderWidth: 1, borderColor: colors.quietEdge },
   danger: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
+  buy: { paddingVertical: 18, borderRadius: 20, backgroundColor: colors.greenFill },
   regular: { minHeight: 52, paddingHorizontal: 16 },
   small: { minHeight: TARGET, minWidth: TARGET, paddingHorizontal: 12, gap: 6 },
   stacked: { flexDirection: 'column', minHeight: 58, paddingHorizontal: 4, gap: 3 },

@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
-import BuyButton from '../../components/settings/BuyButton';
 import Text from '../../components/Text';
 import { COLUMN } from '../../constants/layout';
 import { PALETTES } from '../../constants/palette';
@@ -45,7 +44,7 @@ function Standing({ owned, store }) {
 function Actions({ owned, store }) {
   const { t } = useTranslation();
   const buying = usePurchase((state) => state.underWay === 'buy');
-  if (owned) return <BuyButton label={t('actions.done')} onPress={() => goBack(PARENT)} />;
+  if (owned) return <Button kind="buy" label={t('actions.done')} onPress={() => goBack(PARENT)} />;
   if (!store) return null;
   const [buy, restore] = store.isTest
     ? ['purchase.buyTest', 'purchase.restoreTest']
