@@ -51,7 +51,7 @@ function Actions({ owned, store }) {
     : ['purchase.buy', 'purchase.restore'];
   return (
     <>
-      <BuyButton label={t(buy)} busy={buying} onPress={buyStandard} />
+      <Button kind="buy" label={t(buy)} busy={buying} onPress={buyStandard} />
       <Button kind="link" shape="small" label={t(restore)} onPress={restoreStandard} />
     </>
   );
