@@ -1,11 +1,12 @@
 // The one queue of edits. Each is stored before the screen changes, and sent in order.
 import { create } from 'zustand';
+import { DELAYS } from '../constants/delays';
 import { toIso } from '../domain/time';
 import { ApiError } from '../services/api';
 import { now } from '../services/clock';
 import { newId } from '../services/ids';
 import { readFolder, removeStored, writeStored } from '../services/storage';
-import { accountFolder, request } from './account';
+import { accountFolder, request, useAccount } from './account';
 import { noteSavedEdit, reviseCache } from './cache';
 import { applyEdit, buildsOn, EDIT_KINDS, mustFollow } from './edit-kinds';
 import { showFailure } from './notices';
@@ -45,6 +46,12 @@ async function send(edit) {
   await drop([edit]);
 }
 
+// Reconnecting sends the queue, but the signal may be back before the app has noticed that it went.
+function resumeIfConnected() {
+  const { online, token } = useAccount.getState();
+  if (online && token) sendQueue();
+}
+
 export async function sendQueue() {
   if (sending) return;
   sending = true;
@@ -54,7 +61,10 @@ export async function sendQueue() {
       await send(edit);
       savedAny = true;
     } catch (error) {
-      if (!error.isRefusal) break;
+      if (!error.isRefusal) {
+        setTimeout(resumeIfConnected, DELAYS.reconnect);
+        break;
+      }
       setFailure(({ key }) => key === edit.key, error);
       showFailure(error, retryRefused);
     }
