@@ -19,7 +19,7 @@ export const selectingPlan = (query) =>
 
 export function withPlan(row, now) {
   const plan = currentPlan(row, now);
-  return { ...row, plan, readOnly: !allowsGroupCount(plan, row.olderGroups + 1) };
+  return Object.assign(row, { plan, readOnly: !allowsGroupCount(plan, row.olderGroups + 1) });
 }
 
 const allGroups = (db) => db.selectFrom('groups').selectAll('groups').$call(selectingPlan);

@@ -8,7 +8,7 @@ import { invalid } from '../errors.js';
 const BLANK = { label: null, birthday: null, phone: null, email: null, notes: null, deletedAt: null, mergedInto: null };
 const FILLED = ['id', 'groupId', 'position', 'isNewVisitor', 'source', 'memberSince', 'createdAt'];
 
-export const nameColumns = (name) => ({ name, nameKey: nameKey(name), searchTerms: searchTerms(name).join(' ') });
+const nameColumns = (name) => ({ name, nameKey: nameKey(name), searchTerms: searchTerms(name).join(' ') });
 
 const selectMember = compiled((db, $) => db.selectFrom('members').selectAll().where('id', '=', $.id));
 
@@ -16,15 +16,16 @@ const insertRow = compiled((db, $) =>
   db.insertInto('members').values(columnsFrom($, [...FILLED, 'name', 'nameKey', 'searchTerms', ...Object.keys(BLANK)])),
 );
 
-const selectLastPosition = compiled((db, $) =>
-  db.selectFrom('members').select(db.fn.max('position').as('last')).where('groupId', '=', $.groupId),
-);
-
-const reviseRoster = compiled((db, $) =>
+const raising = (db, groupId, ...counters) =>
   db
     .updateTable('groups')
-    .set((eb) => ({ rosterRevision: eb('rosterRevision', '+', eb.lit(1)) }))
-    .where('id', '=', $.groupId),
+    .set((eb) => Object.fromEntries(counters.map((counter) => [counter, eb(counter, '+', eb.lit(1))])))
+    .where('id', '=', groupId);
+
+const reviseRoster = compiled((db, $) => raising(db, $.groupId, 'rosterRevision'));
+
+const takePosition = compiled((db, $) =>
+  raising(db, $.groupId, 'rosterRevision', 'membersEverAdded').returning('membersEverAdded as position'),
 );
 
 export const currentMembers = (db, groupId) =>
@@ -53,22 +54,17 @@ export function refuseOverfullGroup(memberCount) {
 
 // `details` needs groupId, name and source.
 export async function insertMember(tx, details, now) {
-  const [{ last }] = await selectLastPosition(tx, details);
-  const position = (last ?? 0) + 1;
+  const [{ position }] = await takePosition(tx, details);
   // Nobody needs counting until that many have ever been added.
   if (position > LIMITS.membersInGroup) refuseOverfullGroup((await countMembers(tx, details.groupId)) + 1);
-  const member = {
-    ...BLANK,
-    ...details,
+  const member = Object.assign(nameColumns(details.name), BLANK, details, {
     id: details.id ?? timeOrderedId(now),
     position,
-    ...nameColumns(details.name),
     isNewVisitor: details.isNewVisitor ? 1 : 0,
     memberSince: details.memberSince ?? now,
     createdAt: now,
-  };
+  });
   await insertRow(tx, member);
-  await reviseRoster(tx, member);
   return member;
 }
 

@@ -4,12 +4,16 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertRefused, checkIn, scene } from '../support/scene.js';
 
-// Copies the table's one row until there are 9,999.
-const fill = (server, table, vary) =>
+// Copies the one session until there are 9,999.
+const fillSessions = (server) =>
   server.app.write('fill', async (tx) => {
-    const row = await tx.selectFrom(table).selectAll().executeTakeFirst();
-    const copies = Array.from({ length: 9998 }, (_, index) => ({ ...row, id: randomUUID(), ...vary(index + 2) }));
-    while (copies.length) await tx.insertInto(table).values(copies.splice(0, 1000)).execute();
+    const row = await tx.selectFrom('sessions').selectAll().executeTakeFirst();
+    const copies = Array.from({ length: 9998 }, (_, index) => ({
+      ...row,
+      id: randomUUID(),
+      checkInToken: String(index),
+    }));
+    while (copies.length) await tx.insertInto('sessions').values(copies.splice(0, 1000)).execute();
   });
 
 test('a body over 1 MB is refused with the limit', async (t) => {
@@ -24,7 +28,7 @@ test('a group holds 10,000 members, and its roster travels compressed', async (t
   const assertFull = (answer, field = 'group') =>
     assertRefused(answer, 400, 'invalid', { [field]: 'most_members:10000' });
   const first = await leader.addMember(group, 'Al');
-  await fill(server, 'members', (position) => ({ position }));
+  await leader.ok.post(`${members}/batch`, { members: Array(9998).fill({ name: 'Al' }) });
   assertFull(await leader.post(`${members}/batch`, { members: Array(10_001).fill({}) }), 'members');
   assertFull(await leader.post(`${members}/batch`, { members: [{ name: 'Bea' }, { name: 'Cy' }] }));
   await leader.addMember(group, 'Bea');
@@ -41,7 +45,7 @@ test('a group holds 10,000 members, and its roster travels compressed', async (t
 test('a group holds 10,000 sessions', async (t) => {
   const { server, leader, group } = await scene(t);
   const first = await leader.addSession(group);
-  await fill(server, 'sessions', (number) => ({ checkInToken: String(number) }));
+  await fillSessions(server);
   await leader.addSession(group);
   const refused = await leader.post(`/groups/${group.id}/sessions`, { ...first, id: undefined });
   assertRefused(refused, 400, 'invalid', { group: 'most_sessions:10000' });

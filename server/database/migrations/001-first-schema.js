@@ -73,6 +73,7 @@ const groups = (schema) => [
     .addColumn('reminderLeadMin', 'integer', required)
     .addColumn(...flag('sharedWifi'))
     .addColumn('rosterRevision', 'integer', counter)
+    .addColumn('membersEverAdded', 'integer', counter)
     .addColumn('createdAt', 'bigint', required)
     .addUniqueConstraint('groupsInOrder', ['ownerId', 'position']),
   schema
@@ -103,8 +104,8 @@ const groups = (schema) => [
     .addColumn('phone', 'text')
     .addColumn('email', 'text')
     .addColumn('notes', 'text'),
-  schema.createIndex('membersByName').on('members').columns(['groupId', 'nameKey']),
-  schema.createIndex('membersInOrder').on('members').columns(['groupId', 'position', 'mergedInto', 'deletedAt']),
+  // It serves for counting too: each further index is one more page for a visitor's check-in to write.
+  schema.createIndex('membersByName').on('members').columns(['groupId', 'nameKey', 'mergedInto', 'deletedAt']),
   schema.createIndex('membersMerged').on('members').column('mergedInto').where('mergedInto', 'is not', null),
 ];
 
