@@ -1,7 +1,7 @@
 // Draws a view as one document, and gives the headers that let only its own style and scripts run.
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, parse } from 'node:path';
 import { Eta } from 'eta';
 import { PALETTES } from '../../../constants/palette.js';
 
@@ -39,8 +39,12 @@ export const PAGE_HEADERS = {
   ].join('; '),
 };
 
-const eta = new Eta({ views: join(import.meta.dirname, 'views'), cache: true, rmWhitespace: true });
+const eta = new Eta({ rmWhitespace: true });
+const views = join(import.meta.dirname, 'views');
+for (const file of readdirSync(views)) {
+  eta.loadTemplate(`@${parse(file).name}`, readFileSync(join(views, file), 'utf8'));
+}
 
 // A page that asks for its next view has the style and scripts already.
 export const renderPage = (content, { minimal }) =>
-  eta.render('./layout', { ...content, style: minimal ? '' : style, scripts: minimal ? [] : scripts });
+  eta.render('@layout', { style: minimal ? '' : style, scripts: minimal ? [] : scripts, ...content });

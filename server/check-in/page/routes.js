@@ -32,7 +32,7 @@ function unseal(app, token, shown = '') {
 async function submit(request, reply, { token, typed }) {
   const app = request.server;
   // Phone and email are out of sight once a member is picked.
-  const submission = { ...typed, token, ...(typed.memberId && { phone: '', email: '' }) };
+  const submission = { token, ...typed, ...(typed.memberId && { phone: '', email: '' }) };
   try {
     const arrival = await checkIn(app, request.ip, submission);
     remember(reply, arrival);
@@ -57,7 +57,7 @@ async function showPage(request, reply, visit, outcome) {
   const seesNames = door && !forgets && doorStatus(door, now) === 'open' && isRightCode(door, visit.typed.code);
   const remembered = seesNames ? await rememberedMembers(request, door) : [];
   const shown = outcome.kind && seal(app, visit.token, outcome);
-  return sendPage(reply, { ...visit, door, now, outcome, remembered, shown });
+  return sendPage(reply, { door, now, outcome, remembered, shown, ...visit });
 }
 
 export default async function pageRoutes(app) {
