@@ -14,6 +14,9 @@ export class ApiError extends Error {
   }
 }
 
+// A proxy whose server is restarting, and a Wi-Fi that wants its own sign-in first.
+const NO_WAY_THROUGH = [502, 504, 511];
+
 const client = axios.create({ baseURL: BACKEND_URL, timeout: DELAYS.request, validateStatus: null });
 
 // Throws an ApiError whose code is the server's, or `unreachable`.
@@ -22,6 +25,7 @@ export async function callApi(method, url, { body, token, timeout } = {}) {
   const response = await client.request({ method, url, data: body, headers, timeout }).catch(() => null);
   const serverTime = Number(response?.headers['x-server-time']);
   if (serverTime) hearServerTime(serverTime);
+  else if (NO_WAY_THROUGH.includes(response?.status)) throw new ApiError('unreachable');
   if (response?.status >= 400) throw new ApiError(response.data?.error ?? 'failed', response.data?.fields);
   // A Wi-Fi's sign-in portal answers 200 too, and must not pass for a saved edit.
   if (!serverTime) throw new ApiError('unreachable');

@@ -154,14 +154,16 @@ test('Discard drops a refused edit with what depends on it', async (t) => {
   assert.doesNotMatch(await stored(app), /Walter/);
 });
 
-test('a Wi-Fi portal’s 200 does not pass for a saved edit', async (t) => {
-  const { app, present } = await marking(t, ['Dana']);
-  await app.context.route('**/*', (route) => route.fulfill({ contentType: 'text/html', body: 'Accept our terms' }));
-  await app.tap('Dana', 'checkbox');
-  await app.sees('Will sync');
-  await app.context.unrouteAll();
-  await becomes(present, ['Dana']);
-});
+for (const [whose, status] of Object.entries({ 'a Wi-Fi portal’s': 200, 'a proxy’s': 502 })) {
+  test(`a tick answered with ${whose} ${status} waits, and then syncs by itself`, async (t) => {
+    const { app, present } = await marking(t, ['Dana']);
+    await app.context.route('**/*', (route) => route.fulfill({ status, contentType: 'text/html', body: 'Not yet' }));
+    await app.tap('Dana', 'checkbox');
+    await app.sees('Will sync');
+    await app.context.unrouteAll();
+    await becomes(present, ['Dana']);
+  });
+}
 
 test('a session made offline gets its QR code when it has synced, and polling pauses meanwhile', async (t) => {
   const scene = await setUp(t);
