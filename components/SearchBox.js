@@ -1,19 +1,30 @@
 // The search box over a list.
-import { useContext } from 'react';
+import { useContext, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { GUTTER } from '../constants/layout';
 import { typeface } from '../constants/typefaces';
 import { ScriptContext, themedStyles, useColors } from '../hooks/useTheme';
+import { typeOver } from '../utils/typing';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-export default function SearchBox({ label, value, onChange, style, ...rest }) {
+// Its `ref` has `typeOver()`, which readies it for the next search.
+export default function SearchBox({ ref, label, value, onChange, style, ...rest }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const input = useRef(null);
+  useImperativeHandle(ref, () => ({ typeOver: () => value && typeOver(input.current, value) }));
+
+  function clear() {
+    onChange('');
+    input.current.focus();
+  }
+
   return (
     <View style={[styles.box, style]}>
       <TextInput
+        ref={input}
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -31,9 +42,7 @@ export default function SearchBox({ label, value, onChange, style, ...rest }) {
         <Icon name="search-outline" size={20} tone="quiet" />
       </View>
       <View style={styles.clear}>
-        {value ? (
-          <IconButton icon="close-circle" tone="quiet" label={t('actions.clear')} onPress={() => onChange('')} />
-        ) : null}
+        {value ? <IconButton icon="close-circle" tone="quiet" label={t('actions.clear')} onPress={clear} /> : null}
       </View>
     </View>
   );

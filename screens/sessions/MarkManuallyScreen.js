@@ -1,5 +1,5 @@
 // Mark manually: the roster as checkboxes, with a search box that also adds a walk-in.
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
@@ -73,8 +73,13 @@ export default withSession(function MarkManuallyScreen({ group, session }) {
   const isStranger = searching && !group.readOnly && !found.some(({ name }) => nameKey(name) === typedKey);
 
   const { id, groupId } = session;
+  const searchBox = useRef(null);
   const mark = useCallback(
-    (member, here) => attempt(() => markAttendance({ id, groupId }, member, here)),
+    (member, here) => {
+      // The matches stay for the rest of a family, and the next name needs no clearing first.
+      searchBox.current.typeOver();
+      return attempt(() => markAttendance({ id, groupId }, member, here));
+    },
     [id, groupId],
   );
 
@@ -120,7 +125,7 @@ export default withSession(function MarkManuallyScreen({ group, session }) {
       actions={<Button kind="link" shape="small" label={t('actions.done')} onPress={() => goBack(parent)} />}
     >
       <View style={[COLUMN, styles.top]}>
-        <SearchBox {...search} label={t('mark.search')} />
+        <SearchBox ref={searchBox} {...search} label={t('mark.search')} />
         <View style={styles.summary}>
           <Text size={14} tone="quiet" style={styles.session}>
             {session.title} · {formats.shortDay(session.startsAt)}

@@ -113,6 +113,22 @@ test('Mark manually searches 300 members, counts along, and adds a walk-in', asy
   await becomes(present, ['José Ruiz', 'Walter Pike']);
 });
 
+test('a search keeps its matches for a family, and the next name is typed straight over it', async (t) => {
+  const { app, present } = await atTheDoor(t, ['Ann Lee', 'Bo Lee', 'Cy Park', 'Di Ross']);
+  await app.tap('Mark manually');
+  await app.fill('Search or add a name', 'lee');
+  await app.tap('Ann Lee', 'checkbox');
+  await app.lacks('Cy Park');
+  await app.tap('Bo Lee', 'checkbox');
+  await app.page.keyboard.type('park');
+  await app.tap('Cy Park', 'checkbox');
+  await becomes(present, ['Ann Lee', 'Bo Lee', 'Cy Park']);
+
+  await app.tap('Clear');
+  await app.page.keyboard.type('di');
+  assert.equal(await app.field('Search or add a name').inputValue(), 'di');
+});
+
 test('a visitor who scans during Mark manually moves no row', async (t) => {
   const { app, api, group, scan } = await atTheDoor(t, ['Bo']);
   await api.addMember(group, 'Cy');
