@@ -20,6 +20,8 @@ function formatter(language, timeZone, options) {
 const DAY = { weekday: 'short', month: 'short', day: 'numeric' };
 const TIME = { hour: 'numeric', minute: '2-digit' };
 
+const isNear = (instant, reference) => Math.abs(toMillis(instant) - toMillis(reference)) < 12 * HOUR;
+
 export function formatsFor(language, timeZone, now) {
   const ofInstant = (options) => formatter(language, knownZoneName(timeZone), options);
   // `YYYY-MM-DD` and `YYYY-MM` parse as UTC, so they are shown in UTC wherever the device is.
@@ -33,6 +35,7 @@ export function formatsFor(language, timeZone, now) {
   };
 
   const time = ofInstant(TIME);
+  const shortDay = withYearIfOther({ month: 'short', day: 'numeric' });
   const dayAndTime = ofInstant({ month: 'short', day: 'numeric', ...TIME });
 
   return {
@@ -40,10 +43,10 @@ export function formatsFor(language, timeZone, now) {
     ofCalendar,
     time,
     // With its date too, unless it is close enough to `reference` to need none.
-    timeNear: (instant, reference) =>
-      (Math.abs(toMillis(instant) - toMillis(reference)) < 12 * HOUR ? time : dayAndTime)(instant),
+    timeNear: (instant, reference) => (isNear(instant, reference) ? time : dayAndTime)(instant),
+    timeOrDay: (instant, reference) => (isNear(instant, reference) ? time : shortDay)(instant),
     day: withYearIfOther(DAY),
-    shortDay: withYearIfOther({ month: 'short', day: 'numeric' }),
+    shortDay,
     weekday: ofInstant({ weekday: 'short' }),
     shortMonth: ofInstant({ month: 'short' }),
     calendarDay: ofCalendar({ ...DAY, year: 'numeric' }),

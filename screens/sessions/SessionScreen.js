@@ -30,7 +30,7 @@ import { usableLink } from './SessionCode';
 
 const PANEL_WIDTH = 460;
 
-function Arrivals({ group, session, live, above }) {
+function Arrivals({ group, session, live, atTheDoor, above }) {
   const { t } = useTranslation();
   const formats = useFormats(group.timeZone);
   const unsynced = useUnsyncedIds();
@@ -39,18 +39,20 @@ function Arrivals({ group, session, live, above }) {
   const visitors = live.attendees.filter(({ isNewVisitor }) => isNewVisitor);
   const editable = group.readOnly ? [] : visitors.filter(({ id }) => !roster.get(id)?.readOnly);
 
+  // While people arrive it stands below them, where it hides no name and no thumb lands by mistake.
+  const allRegular = editable.length > 1 && (
+    <Button
+      kind="link"
+      shape="small"
+      label={t('session.allRegular', { count: editable.length })}
+      onPress={() => attempt(() => makeRegular(group, editable))}
+    />
+  );
   const header = (
     <>
       {above}
       <Headcount count={live.count} memberCount={live.everyone?.length} newCount={visitors.length} />
-      {editable.length > 1 && (
-        <Button
-          kind="link"
-          shape="small"
-          label={t('session.allRegular', { count: editable.length })}
-          onPress={() => attempt(() => makeRegular(group, editable))}
-        />
-      )}
+      {!atTheDoor && allRegular}
     </>
   );
   const nobody = (
@@ -61,7 +63,7 @@ function Arrivals({ group, session, live, above }) {
   const renderRow = (attendee, edges) => (
     <AttendeeRow
       attendee={attendee}
-      when={formats.timeNear(attendee.checkedInAt, session.startsAt)}
+      when={formats.timeOrDay(attendee.checkedInAt, session.startsAt)}
       unsynced={unsynced.has(attendanceId(session.id, attendee.id))}
       onPress={() => offerAttendeeMenu(group, session, { ...roster.get(attendee.id), ...attendee })}
       {...edges}
@@ -74,7 +76,7 @@ function Arrivals({ group, session, live, above }) {
       renderRow={renderRow}
       header={header}
       empty={live.heard && nobody}
-      footer={!live.heard && <NotLoaded answer={live} />}
+      footer={live.heard ? atTheDoor && allRegular : <NotLoaded answer={live} />}
       windowSize={3}
     />
   );
@@ -117,7 +119,7 @@ export default withSession(function SessionScreen({ group, session }) {
       <View style={[styles.columns, WIDE_COLUMN]}>
         {wide && <ScrollView style={styles.panel}>{panel}</ScrollView>}
         <View style={styles.list}>
-          <Arrivals group={group} session={session} live={live} above={!wide && panel} />
+          <Arrivals group={group} session={session} live={live} atTheDoor={showsCode} above={!wide && panel} />
         </View>
       </View>
     </Screen>
