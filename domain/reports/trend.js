@@ -1,5 +1,5 @@
 // The Monthly Trend report: attendances and the average rate of each of the last twelve months.
-import { heldUntil } from '../sessions.js';
+import { heldUntil, sessionStatus } from '../sessions.js';
 import { shiftMonth, toMillis } from '../time.js';
 import { countedSessions, isClosed, isEligible, joinedBySeat, sessionMonth } from './history.js';
 import { periodStart } from './rate.js';
@@ -7,6 +7,9 @@ import { periodStart } from './rate.js';
 export const TREND_MONTHS = 12;
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+// Next week's session must not make this month's turnout look thin.
+const hasMet = (session, now) => session.seats.length > 0 || sessionStatus(session, now) !== 'scheduled';
 
 // Attendees ÷ members who existed, or null when nobody did.
 function sessionRate(session, members, joined) {
@@ -34,7 +37,7 @@ export function trendReport(history, { now, timeZone }) {
       month,
       total: sum(sessions.map(({ seats }) => seats.length)),
       averageRate: rates.length ? sum(rates) / rates.length : null,
-      sessionCount: sessions.length,
+      sessionCount: sessions.filter((session) => hasMet(session, now)).length,
     };
   });
   return { months };

@@ -65,6 +65,11 @@ test('an empty session is 0% in the trend, but a gap when nobody existed yet', (
   );
 });
 
+test('the trend counts a month’s sessions so far, without those that are only scheduled', () => {
+  const sessions = [session('2027-03-13T11:30', [0]), session('2027-03-20T11:30', []), session('2027-03-27T11:30', [])];
+  assert.equal(trendReport({ members: [member(0, 'Ann')], sessions }, view).months.at(-1).sessionCount, 2);
+});
+
 test('last seen takes in a session that is still open, but not a tick made ahead of time', () => {
   const sessions = ['03-13', '03-20', '03-27'].map((day) => session(`2027-${day}T11:30`, [], { method: 'manual' }));
   const report = personalReport({ member: member(0, 'Ann'), sessions }, view);
