@@ -9,17 +9,26 @@ import Text from './Text';
 import TextField from './TextField';
 
 // `label` is undefined until a repeated name is said to be someone else.
-export default function PastedNameRow({ row: { name, verdict, error }, label, labelError, onLabel, ...edges }) {
+export default function PastedNameRow({
+  row: { name, verdict, error },
+  added,
+  label,
+  labelError,
+  onAdded,
+  onLabel,
+  ...edges
+}) {
   const { t } = useTranslation();
   const twoPeople = label !== undefined;
-  const added = verdict === 'new' || twoPeople;
+  // Only the leader can tell a list's title from a name.
+  const asCheckbox = verdict === 'new' && { role: 'checkbox', 'aria-checked': added, onPress: () => onAdded(!added) };
   const answers = [
     { value: false, label: t('paste.samePerson') },
     { value: true, label: t('paste.twoPeople') },
   ];
   return (
-    <Row {...edges}>
-      <Icon name={added ? 'add-circle' : 'remove-circle-outline'} tone={added ? 'green' : 'quiet'} />
+    <Row {...edges} {...asCheckbox}>
+      <Icon name={added ? 'checkmark-circle' : 'remove-circle-outline'} tone={added ? 'green' : 'quiet'} />
       <View style={styles.words}>
         <Text weight="medium" tone={added || verdict === 'repeated' ? 'text' : 'quiet'}>
           {name}

@@ -317,6 +317,7 @@ export default {
     hint: 'From a spreadsheet column, a chat or a note. Numbers and bullets are dropped.',
     preview: 'Preview',
     summary: '{{added, number}} to add · {{skipped, number}} skipped',
+    leaveOut: 'Tap a line to leave it out.',
     existing: 'Already a member',
     heading: 'A heading, not a name',
     repeated: 'Listed twice. Is this two people?',

@@ -303,6 +303,7 @@ export default {
     hint: '表計算の列、チャット、メモから貼り付けられます。番号や記号は取り除きます。',
     preview: '確認',
     summary: '追加 {{added, number}} 人 · スキップ {{skipped, number}} 件',
+    leaveOut: '追加しない行はタップして外せます。',
     existing: '登録済み',
     heading: '名前ではなく見出しです',
     repeated: '2 回出てきます。別の人ですか？',

@@ -303,6 +303,7 @@ export default {
     hint: '스프레드시트, 채팅, 메모에서 붙여 넣으세요. 번호와 글머리 기호는 지워집니다.',
     preview: '미리 보기',
     summary: '추가 {{added, number}}명 · 건너뜀 {{skipped, number}}개',
+    leaveOut: '추가하지 않을 줄은 눌러서 빼세요.',
     existing: '이미 등록됨',
     heading: '이름이 아닌 제목입니다',
     repeated: '두 번 나옵니다. 서로 다른 사람인가요?',

@@ -301,6 +301,7 @@ export default {
     hint: '可从表格、聊天或笔记粘贴，编号和项目符号会自动去除。',
     preview: '预览',
     summary: '添加 {{added, number}} 位 · 跳过 {{skipped, number}} 行',
+    leaveOut: '点按某一行即可跳过。',
     existing: '已是成员',
     heading: '这是标题，不是姓名',
     repeated: '出现了两次，是两个人吗？',

@@ -301,6 +301,7 @@ export default {
     hint: '可從試算表、聊天或筆記貼上，編號和項目符號會自動去除。',
     preview: '預覽',
     summary: '新增 {{added, number}} 位 · 略過 {{skipped, number}} 行',
+    leaveOut: '點一下某一行即可略過。',
     existing: '已是成員',
     heading: '這是標題，不是姓名',
     repeated: '出現了兩次，是兩個人嗎？',

@@ -1,11 +1,13 @@
 // A first roster in one step: paste names, then confirm a preview.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Heading from '../../components/Heading';
 import List from '../../components/List';
 import NotLoaded from '../../components/NotLoaded';
 import PastedNameRow from '../../components/PastedNameRow';
+import Text from '../../components/Text';
 import TextField from '../../components/TextField';
 import { fieldMessage } from '../../domain/fields';
 import { pasteForm } from '../../domain/forms';
@@ -27,11 +29,11 @@ const needsAttention = ({ verdict }) => verdict === 'repeated' || verdict === 'i
 function Preview({ group, memberCount, rows, onBack, onAdded }) {
   const { t } = useTranslation();
   const [labels, setLabels] = useState({});
+  const [leftOut, setLeftOut] = useState({});
   const [tried, setTried] = useState(false);
   const lacksLabel = ({ line }) => labels[line]?.trim() === '';
-  const people = rows
-    .filter(({ line, verdict }) => verdict === 'new' || labels[line] !== undefined)
-    .map(({ line, name }) => ({ name, label: labels[line]?.trim() }));
+  const isAdded = ({ line, verdict }) => (verdict === 'new' ? !leftOut[line] : labels[line] !== undefined);
+  const people = rows.filter(isAdded).map(({ line, name }) => ({ name, label: labels[line]?.trim() }));
   const count = people.length;
   const allowed = allowsMemberCount(group.plan, memberCount + count);
 
@@ -47,11 +49,16 @@ function Preview({ group, memberCount, rows, onBack, onAdded }) {
     <>
       {!allowed && <PlanLimit limit="newMember" group={group} />}
       <Heading>{t('paste.summary', { added: count, skipped: rows.length - count })}</Heading>
+      <Text size={13} tone="quiet" style={styles.hint}>
+        {t('paste.leaveOut')}
+      </Text>
     </>
   );
   const renderRow = (row, edges) => (
     <PastedNameRow
       row={row}
+      added={isAdded(row)}
+      onAdded={(added) => setLeftOut({ ...leftOut, [row.line]: !added })}
       label={labels[row.line]}
       labelError={tried && lacksLabel(row) ? t(...fieldMessage('namesake')) : undefined}
       onLabel={(label) => setLabels({ ...labels, [row.line]: label })}
@@ -131,4 +138,8 @@ export default withGroup(function PasteNamesScreen({ group }) {
       )}
     </FormScreen>
   );
+});
+
+const styles = StyleSheet.create({
+  hint: { marginHorizontal: 20, marginBottom: 8 },
 });

@@ -92,9 +92,10 @@ test('a pasted list is previewed, then added', async (t) => {
   await app.tap('Preview');
   await app.sees(/Line 2 has several columns. Paste only the name column/);
 
-  await app.fill('Names, one a line', '1. Al Roy\n\n2. dana whitfield\n• Bo Chan\n- Al Roy');
+  await app.fill('Names, one a line', 'Spring choir\n1. Al Roy\n\n2. dana whitfield\n• Bo Chan\n- Al Roy');
   await app.tap('Preview');
   await app.sees('Already a member');
+  await app.tap('Spring choir', 'checkbox');
   await app.tap('Two people', 'radio');
   await app.tap('Add 3 members');
   await app.sees(/Someone else has this name/);
