@@ -1,7 +1,8 @@
 // Acceptance checks 7 and 8, with everything entered through the screens.
 import { test } from 'node:test';
+import { becomes } from '../support/becomes.js';
 import { leaderTests } from '../support/leader.js';
-import { leaderboard, matrix, settles } from '../support/report-screens.js';
+import { leaderboard, matrix } from '../support/report-screens.js';
 
 const setUp = leaderTests();
 
@@ -41,16 +42,16 @@ async function enterSheets(t, sheets) {
 
 test('7. Manual edit: unticking on a closed session leaves the matrix and lowers the rate', async (t) => {
   const app = await enterSheets(t, { '2027-03-05': ['Ann', 'Bob'], '2027-03-12': ['Ann', 'Bob'] });
-  await settles(leaderboard(app), ['1 Ann 2 of 2 100%', '2 Bob 2 of 2 100%', '3 Cara 0 of 2 0%']);
+  await becomes(leaderboard(app), ['1 Ann 2 of 2 100%', '2 Bob 2 of 2 100%', '3 Cara 0 of 2 0%']);
   await app.tap('Detail', 'tab');
-  await settles(matrix(app), ['Ann ✓ ✓ 2', 'Bob ✓ ✓ 2', 'Cara · · 0', 'Total 2 2 4']);
+  await becomes(matrix(app), ['Ann ✓ ✓ 2', 'Bob ✓ ✓ 2', 'Cara · · 0', 'Total 2 2 4']);
 
   await app.tap(/Mar 12$/);
   await toggle(app, ['Ann']);
 
-  await settles(matrix(app), ['Ann ✓ · 1', 'Bob ✓ ✓ 2', 'Cara · · 0', 'Total 2 1 3']);
+  await becomes(matrix(app), ['Ann ✓ · 1', 'Bob ✓ ✓ 2', 'Cara · · 0', 'Total 2 1 3']);
   await app.tap('Rate', 'tab');
-  await settles(leaderboard(app), ['1 Bob 2 of 2 100%', '2 Ann 1 of 2 50%', '3 Cara 0 of 2 0%']);
+  await becomes(leaderboard(app), ['1 Bob 2 of 2 100%', '2 Ann 1 of 2 50%', '3 Cara 0 of 2 0%']);
 });
 
 test('8. Rate formula: 3 of 4 closed sessions shows 75%, ranked between 100% and 50%', async (t) => {
@@ -60,5 +61,5 @@ test('8. Rate formula: 3 of 4 closed sessions shows 75%, ranked between 100% and
     '2027-03-19': ['Bob', 'Cara'],
     '2027-03-26': ['Ann', 'Bob', 'Cara'],
   });
-  await settles(leaderboard(app), ['1 Cara 4 of 4 100%', '2 Bob 3 of 4 75%', '3 Ann 2 of 4 50%']);
+  await becomes(leaderboard(app), ['1 Cara 4 of 4 100%', '2 Bob 3 of 4 75%', '3 Ann 2 of 4 50%']);
 });

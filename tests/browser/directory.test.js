@@ -1,7 +1,8 @@
 // The directory, Member Form and pasted rosters.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { becomes, meeting } from '../support/leader-scene.js';
+import { becomes } from '../support/becomes.js';
+import { meeting } from '../support/leader-scene.js';
 import { leaderTests } from '../support/leader.js';
 
 const setUp = leaderTests();

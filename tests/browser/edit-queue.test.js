@@ -2,7 +2,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '../../domain/time.js';
-import { becomes, meeting } from '../support/leader-scene.js';
+import { becomes } from '../support/becomes.js';
+import { meeting } from '../support/leader-scene.js';
 import { leaderTests, scanQrCode, signInOnScreen } from '../support/leader.js';
 
 const setUp = leaderTests();

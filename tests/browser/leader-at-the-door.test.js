@@ -1,7 +1,8 @@
 // What a leader does while people arrive.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { becomes, meeting } from '../support/leader-scene.js';
+import { becomes } from '../support/becomes.js';
+import { meeting } from '../support/leader-scene.js';
 import { leaderTests, scanQrCode } from '../support/leader.js';
 
 const setUp = leaderTests();

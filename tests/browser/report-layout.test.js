@@ -1,9 +1,10 @@
 // Measures the drawn chart and the scrolling matrix.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { becomes } from '../support/becomes.js';
 import { leaderTests } from '../support/leader.js';
 import { numberedNames, reportScene } from '../support/report-scene.js';
-import { openReport, settles } from '../support/report-screens.js';
+import { openReport } from '../support/report-screens.js';
 
 const setUp = leaderTests();
 
@@ -103,7 +104,7 @@ test('with 31 sessions and 300 members, names, dates and totals stay in view, an
       return element?.contains(document.elementFromPoint(box.x + box.width / 2, box.y + box.height / 2));
     });
   await page.getByRole('table').hover();
-  await settles(() => page.mouse.wheel(3000, 3000).then(() => isOnTop(app.role('cell', '✓'))), true);
+  await becomes(() => page.mouse.wheel(3000, 3000).then(() => isOnTop(app.role('cell', '✓'))), true);
 
   const rows = page.getByRole('row');
   const lastDate = app.role('button', /Mar 31$/);

@@ -3,10 +3,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
 import { DAY, HOUR } from '../../domain/time.js';
+import { becomes } from '../support/becomes.js';
 import { HALL_HOST } from '../support/chromium.js';
 import { leaderTests } from '../support/leader.js';
 import { reportScene } from '../support/report-scene.js';
-import { history, leaderboard, matrix, openReport, settles } from '../support/report-screens.js';
+import { history, leaderboard, matrix, openReport } from '../support/report-screens.js';
 
 const setUp = leaderTests();
 
@@ -36,14 +37,14 @@ async function pickChen(app) {
 test('Rate has its periods, its filter and its "—", follows the clock, and opens a member', async (t) => {
   const { server, show } = await choir(t);
   const app = await show('rate');
-  await settles(leaderboard(app), ['1 陳美玲 2 of 3 67%', '2 =1+1 1 of 3 33%', '박지우 New No sessions yet —']);
+  await becomes(leaderboard(app), ['1 陳美玲 2 of 3 67%', '2 =1+1 1 of 3 33%', '박지우 New No sessions yet —']);
   await app.tap('Missed 3+', 'checkbox');
   await app.sees('Nobody has missed 3 or more in a row');
   server.clock.advance(4 * HOUR);
-  await settles(leaderboard(app), ['3 =1+1 missed last 3 1 of 4 25%']);
+  await becomes(leaderboard(app), ['3 =1+1 missed last 3 1 of 4 25%']);
   await app.tap('Missed 3+', 'checkbox');
   await app.tap('3 months', 'radio');
-  await settles(leaderboard(app), [
+  await becomes(leaderboard(app), [
     '1 박지우 New 1 of 1 100%',
     '2 陳美玲 2 of 3 67%',
     '3 =1+1 missed last 3 0 of 3 0%',
@@ -59,12 +60,12 @@ test('seen from Tokyo, January 31 in Los Angeles is in January, and marked while
   const app = await show('detail', { timezoneId: 'Asia/Tokyo' });
   await app.sees('January 2027');
   assert.equal(await app.role('button', /Sun, Jan 31$/).innerText(), 'Open\n31');
-  await settles(matrix(app), ['=1+1 · · · 0', '박지우 New · · ✓ 1', '陳美玲 Deleted ✓ · ✓ 2', 'Total 1 0 2 3']);
+  await becomes(matrix(app), ['=1+1 · · · 0', '박지우 New · · ✓ 1', '陳美玲 Deleted ✓ · ✓ 2', 'Total 1 0 2 3']);
   await app.tap('Previous month');
   await app.sees('No sessions in this month');
   await app.tap('December 2026, Pick a month');
   await app.tap('October 2026', 'radio');
-  await settles(matrix(app), ['=1+1 ✓ 1', '박지우 New · 0', '陳美玲 Deleted ✓ 1', 'Total 2 2']);
+  await becomes(matrix(app), ['=1+1 ✓ 1', '박지우 New · 0', '陳美玲 Deleted ✓ 1', 'Total 2 2']);
 });
 
 test('on plain http, Copy gives each report as a table, with every script intact and =1+1 as text', async (t) => {
@@ -135,7 +136,7 @@ test('a tick made offline shows in every report once it has synced, without a re
   await app.tap('Personal', 'tab');
 
   await app.context.setOffline(false);
-  await settles(history(app), [
+  await becomes(history(app), [
     'Sun, Jan 24 Rehearsal Present By hand',
     'Sun, Jan 17 Rehearsal Present By hand',
     'Sun, Oct 4, 2026 れんしゅう Present By hand',
@@ -143,7 +144,7 @@ test('a tick made offline shows in every report once it has synced, without a re
   await app.tap('Rate', 'tab');
   await app.sees('3 of 3');
   await app.tap('Detail', 'tab');
-  await settles(matrix(app), ['=1+1 · · · 0', '박지우 New · · ✓ 1', '陳美玲 ✓ ✓ ✓ 3', 'Total 1 1 2 4']);
+  await becomes(matrix(app), ['=1+1 · · · 0', '박지우 New · · ✓ 1', '陳美玲 ✓ ✓ ✓ 3', 'Total 1 1 2 4']);
   await app.tap('Trend', 'tab');
   await app.role('group', 'Average rate 50%').waitFor();
 });
@@ -192,7 +193,7 @@ test('every report says "No sessions yet" at first, and on Free all but Rate off
     await app.tap(name, 'tab');
     await app.role('button', 'Purchase Standard').waitFor();
     await app.tap('Rate', 'tab');
-    await settles(leaderboard(app), ['1 Ann 1 of 1 100%']);
+    await becomes(leaderboard(app), ['1 Ann 1 of 1 100%']);
   }
   await app.tap(/Ann/);
   for (const words of ['This report comes with Standard', 'Ann']) await app.sees(words);

@@ -2,7 +2,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, toIso } from '../../domain/time.js';
-import { becomes, meeting } from '../support/leader-scene.js';
+import { becomes } from '../support/becomes.js';
+import { meeting } from '../support/leader-scene.js';
 import { leaderTests } from '../support/leader.js';
 
 const setUp = leaderTests();

@@ -1,14 +1,4 @@
 // Reads the report screens as lines of text.
-import assert from 'node:assert/strict';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
-
-// Waits for `read()` to give `expected`.
-export async function settles(read, expected) {
-  const giveUpAt = Date.now() + 20_000;
-  while (Date.now() < giveUpAt && !isDeepStrictEqual(await read(), expected)) await sleep(50);
-  assert.deepEqual(await read(), expected);
-}
 
 // Icons are letters of the private use area.
 const oneLine = (text) => text.replace(/[\s\p{Co}]+/gu, ' ').trim();
