@@ -17,6 +17,7 @@ export const selectingPlan = (query) =>
         .as('olderGroups'),
     );
 
+// Fills in the row itself, sparing each check-in a copy.
 export function withPlan(row, now) {
   const plan = currentPlan(row, now);
   return Object.assign(row, { plan, readOnly: !allowsGroupCount(plan, row.olderGroups + 1) });
